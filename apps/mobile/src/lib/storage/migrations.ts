@@ -1,0 +1,49 @@
+import { STARTER_TAGS } from "@/lib/tags/starter-tags";
+
+import type { Database, Sql } from "./database";
+import { upsertTags } from "./record-tables";
+import { StorageError } from "./storage-error";
+
+/**
+ * Entry n takes a database from version n to n + 1. A released entry never changes.
+ * `body` is the whole record as JSON, unknown fields included. Other columns only serve indexes.
+ */
+const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
+  async (sql) => {
+    await sql.execAsync(`
+      CREATE TABLE tasks (
+        id TEXT PRIMARY KEY NOT NULL,
+        open_from TEXT,
+        completed_at TEXT,
+        search_rank TEXT,
+        search_text TEXT,
+        tag_ids TEXT,
+        version_of TEXT,
+        body TEXT NOT NULL
+      );
+      CREATE INDEX tasks_open ON tasks (open_from) WHERE open_from IS NOT NULL;
+      CREATE INDEX tasks_completed ON tasks (completed_at) WHERE completed_at IS NOT NULL;
+      CREATE INDEX tasks_search ON tasks (search_rank, search_text, tag_ids)
+        WHERE search_rank IS NOT NULL;
+      CREATE INDEX tasks_versions ON tasks (version_of) WHERE version_of IS NOT NULL;
+      CREATE TABLE tags (id TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);
+      CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+    `);
+    await upsertTags(sql, STARTER_TAGS);
+  },
+];
+
+export async function migrate(database: Database): Promise<void> {
+  const [row] = await database.read((sql) =>
+    sql.getAllAsync<{ user_version: number }>("PRAGMA user_version", []),
+  );
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new StorageError("newer-version");
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await database.transaction(async (sql) => {
+      await migration(sql);
+      await sql.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}
