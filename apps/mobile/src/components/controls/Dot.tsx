@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+/** The colour of a tag or a source. */
+export function Dot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
+  return <View style={{ width: size, height: size, borderRadius: size, backgroundColor: color }} />;
+}
