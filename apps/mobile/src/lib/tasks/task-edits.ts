@@ -1,7 +1,8 @@
-import type { RecordStore } from "@/lib/storage/record-store";
+import type { RecordStore, RecordWriter } from "@/lib/storage/record-store";
 import { selectTags, selectTasksById } from "@/lib/storage/record-tables";
-import { nextStamp, type EditMark } from "@/lib/storage/stamp";
-import { withoutDeletedTags } from "@/lib/tags/tag-model";
+import { nextStamp, toInstant, type EditMark } from "@/lib/storage/stamp";
+import { asOtherVersion, differingFields } from "@/lib/sync/merge";
+import { withoutDeletedTags, type Tag } from "@/lib/tags/tag-model";
 
 import { taskSchema, type Task, type TaskFields } from "./task-model";
 
@@ -25,25 +26,52 @@ export function applyEdit(current: Task | undefined, edit: TaskEdit): Task {
   if (current?.ancestry.includes(edit.editId)) return current;
   const base = current ?? {
     id: edit.taskId,
-    createdAt: new Date(edit.at).toISOString(),
+    createdAt: toInstant(edit.at),
     urgent: false,
     tagIds: [],
     deleted: false,
   };
-  return taskSchema.parse({ ...base, ...edit.changes, ...nextStamp(current, edit) });
+  // Saving a task that was deleted under its editor brings it back, or the edit would vanish.
+  const revival = edit.basedOn?.deleted === false && { deleted: false };
+  return taskSchema.parse({ ...base, ...revival, ...edit.changes, ...nextStamp(current, edit) });
 }
 
-/** Stores all of the edits or none, each onto the record as it is now. */
-export function saveTaskEdits(records: RecordStore, edits: readonly TaskEdit[]): Promise<void> {
-  return records.write("edit", async ({ sql, putTasks }) => {
-    const tasks = await selectTasksById(
-      sql,
-      edits.map(({ taskId }) => taskId),
-    );
-    const tags = await selectTags(sql);
-    for (const edit of edits) {
-      tasks.set(edit.taskId, withoutDeletedTags(applyEdit(tasks.get(edit.taskId), edit), tags));
+/** Whether saving hides a change that arrived while the editor was open. */
+function overwritesUnseen(current: Task, saved: Task, basedOn: Task, tags: Tag[]): boolean {
+  if (current.deleted) return false;
+  const overwritten = differingFields(current, saved, tags);
+  return differingFields(basedOn, current, tags).some(
+    (field) => saved.deleted || overwritten.includes(field),
+  );
+}
+
+/** Writes each edit onto the record as it is now, inside the caller's transaction. */
+export async function writeTaskEdits(
+  { sql, putTasks }: RecordWriter,
+  edits: readonly TaskEdit[],
+): Promise<void> {
+  const stored = await selectTasksById(
+    sql,
+    edits.map(({ taskId }) => taskId),
+  );
+  const tags = await selectTags(sql);
+  const written = new Map<string, Task>();
+  for (const edit of edits) {
+    const current = written.get(edit.taskId) ?? stored.get(edit.taskId);
+    const edited = applyEdit(current, edit);
+    if (edited === current) continue;
+    written.set(edit.taskId, withoutDeletedTags(edited, tags));
+    if (current && edit.basedOn && overwritesUnseen(current, edited, edit.basedOn, tags)) {
+      // It needs an edit id of its own: one in the task's ancestry counts as already seen.
+      const stamp = nextStamp(current, { ...edit, editId: `${edit.editId}-under` });
+      const kept = asOtherVersion({ ...current, ...stamp });
+      written.set(kept.id, kept);
     }
-    await putTasks([...tasks.values()]);
-  });
+  }
+  await putTasks([...written.values()]);
+}
+
+/** Stores all of the edits or none. */
+export function saveTaskEdits(records: RecordStore, edits: readonly TaskEdit[]): Promise<void> {
+  return records.write("edit", (writer) => writeTaskEdits(writer, edits));
 }

@@ -1,7 +1,14 @@
 import * as z from "zod/mini";
 
 import type { PlainDate, PlainTime } from "@/lib/clock/dates";
-import { instantSchema, recordIdSchema, syncedRecordShape, type Stamp } from "@/lib/storage/stamp";
+import {
+  instantSchema,
+  RECORD_ID_LIMIT,
+  recordIdSchema,
+  storableRecord,
+  syncedRecordShape,
+  type Stamp,
+} from "@/lib/storage/stamp";
 import { countCharacters } from "@/lib/text/text";
 
 export const DAY_PARTS = ["morning", "midday", "evening"] as const;
@@ -54,16 +61,28 @@ function optional<T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefined> {
   );
 }
 
+export function otherVersionId(taskId: string, editId: string): string {
+  return `${taskId}~${editId}`;
+}
+
+function hasFittingId({ id, versionOf, ancestry }: Task): boolean {
+  if (versionOf === undefined) return id.length <= RECORD_ID_LIMIT;
+  return ancestry.some((editId) => id === otherVersionId(versionOf, editId));
+}
+
 /** Checks a task that comes from outside. Unknown fields pass through. */
-export const taskSchema: z.ZodMiniType<Task> = z.looseObject({
-  ...syncedRecordShape,
-  title: titleSchema,
-  notes: optional(notesSchema),
-  date: optional(dateSchema),
-  time: optional(timeSchema),
-  dayPart: optional(z.enum(DAY_PARTS)),
-  urgent: z.boolean(),
-  tagIds: z.array(recordIdSchema),
-  completedAt: optional(instantSchema),
-  versionOf: optional(recordIdSchema),
-});
+export const taskSchema: z.ZodMiniType<Task> = z
+  .looseObject({
+    ...syncedRecordShape,
+    id: z.string().check(z.minLength(1)),
+    title: titleSchema,
+    notes: optional(notesSchema),
+    date: optional(dateSchema),
+    time: optional(timeSchema),
+    dayPart: optional(z.enum(DAY_PARTS)),
+    urgent: z.boolean(),
+    tagIds: z.array(recordIdSchema),
+    completedAt: optional(instantSchema),
+    versionOf: optional(recordIdSchema),
+  })
+  .check(storableRecord, z.refine(hasFittingId, { path: ["id"], error: "Not a valid id" }));
