@@ -1,9 +1,18 @@
+export type SourceKind = "calendar" | "reminderList";
+
+/** After "refused" the prompt can be shown again. After "blocked" only system settings can help. */
+export type Access = "unasked" | "granted" | "refused" | "blocked";
+
 /** A calendar or a reminder list of the device. */
 export interface Source {
   id: string;
-  kind: "calendar" | "reminderList";
+  kind: SourceKind;
   name: string;
   color: string;
+  /** Tells apart sources of the same name. */
+  account?: string;
+  /** Hidden in the device's own calendar app, which makes Android withhold its events. */
+  hidden?: boolean;
 }
 
 /**

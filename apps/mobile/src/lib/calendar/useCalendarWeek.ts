@@ -1,31 +1,27 @@
-import type { ExternalItem, Source } from "./calendar-model";
+import { createContext, use } from "react";
 
-export interface CalendarWeek {
-  /** From sources that are switched on. A reminder is `completed` only if it was just ticked here. */
-  items: readonly ExternalItem[];
-  sources: readonly Source[];
-  /** True until the first read for the current day has ended. */
-  loading: boolean;
-  /** Says what could not be read. */
-  notice?: string;
+import { useSignal } from "@/lib/state/useSignal";
+
+import type { CalendarActions, CalendarSetup, CalendarStore, CalendarWeek } from "./calendar-store";
+
+export type { CalendarActions, CalendarWeek };
+
+export const CalendarContext = createContext<CalendarStore | undefined>(undefined);
+
+function useCalendarStore(): CalendarStore {
+  const store = use(CalendarContext);
+  if (!store) throw new Error("The calendar hooks need a CalendarProvider above them");
+  return store;
 }
-
-export interface CalendarActions {
-  refresh: () => Promise<void>;
-  /** Ticks or unticks a reminder. It shows at once, and reverts with a message if it fails. */
-  toggleReminder: (item: ExternalItem) => void;
-}
-
-const EMPTY: CalendarWeek = { items: [], sources: [], loading: false };
-const ACTIONS: CalendarActions = {
-  refresh: async () => undefined,
-  toggleReminder: () => undefined,
-};
 
 export function useCalendarWeek(): CalendarWeek {
-  return EMPTY;
+  return useSignal(useCalendarStore().week);
+}
+
+export function useCalendarSetup(): CalendarSetup {
+  return useSignal(useCalendarStore().setup);
 }
 
 export function useCalendarActions(): CalendarActions {
-  return ACTIONS;
+  return useCalendarStore().actions;
 }

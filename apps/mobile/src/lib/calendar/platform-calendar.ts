@@ -1,0 +1,1 @@
+export { phoneCalendar as platformCalendar } from "./phone-calendar";

@@ -1,0 +1,1 @@
+export { localCalendar as platformCalendar } from "./local-calendar";
