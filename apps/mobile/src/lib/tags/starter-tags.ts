@@ -1,5 +1,6 @@
 import { TAG_COLORS } from "./tag-colors";
 import type { Tag } from "./tag-model";
+import { SORT_STEP } from "./tag-order";
 
 const STARTERS = {
   Self: TAG_COLORS.Green,
@@ -16,11 +17,11 @@ const OLDEST = new Date(0).toISOString();
 
 /** The same on every device, and older than any edit, so a new install can't undo a rename. */
 export const STARTER_TAGS: readonly Tag[] = Object.entries(STARTERS).map(
-  ([name, color], sortIndex) => ({
+  ([name, color], position) => ({
     id: `starter-${name.toLowerCase()}`,
     name,
     color,
-    sortIndex,
+    sortIndex: position * SORT_STEP,
     createdAt: OLDEST,
     updatedAt: OLDEST,
     ancestry: ["starter"],

@@ -13,3 +13,11 @@ export const TAG_COLORS = {
   Brown: "#9C6F57",
   Grey: "#74828A",
 } as const;
+
+/** The colour that a new tag starts with. */
+export function unusedColor(tags: readonly { color: string }[]): string {
+  const unused = Object.values(TAG_COLORS).find((color) =>
+    tags.every((tag) => tag.color !== color),
+  );
+  return unused ?? TAG_COLORS.Green;
+}

@@ -1,0 +1,1 @@
+export { TagEditorScreen as default } from "@/screens/TagEditorScreen";
