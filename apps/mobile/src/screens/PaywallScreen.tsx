@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { BackupCard } from "@/components/backup/BackupCard";
 import { Card } from "@/components/controls/Card";
 import { Label } from "@/components/controls/Label";
 import { PlanRow } from "@/components/entitlement/PlanRow";
@@ -35,6 +36,7 @@ export function PaywallScreen(): ReactNode {
         </Card>
       )}
       <StoreOffer termsHref="/paywall/terms" />
+      {!isNew && <BackupCard exportOnly />}
     </Page>
   );
 }
