@@ -44,13 +44,15 @@ export function directoryFolder(directory: FileSystemDirectoryHandle): CloudFold
     },
 
     async create(name, text) {
+      let writer: FileSystemWritableFileStream | undefined;
       try {
         const entry = await directory.getFileHandle(name, { create: true });
-        const writer = await entry.createWritable();
+        writer = await entry.createWritable();
         await writer.write(text);
         await writer.close();
       } catch (error) {
         // The entry exists before its text does, and every device would keep retrying an empty one.
+        await writer?.abort().catch(() => undefined);
         await directory.removeEntry(name).catch(() => undefined);
         throw asCloudError(error);
       }
