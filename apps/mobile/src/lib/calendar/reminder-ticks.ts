@@ -3,8 +3,8 @@ import { externalKey, type ExternalItem } from "./calendar-model";
 interface Tick {
   /** The reminder as it is drawn. */
   shown: ExternalItem;
-  /** What the system store is known to hold. */
-  stored: boolean;
+  /** What was last written to the system store, if anything was. */
+  stored?: boolean;
   writesLeft: number;
 }
 
@@ -29,7 +29,7 @@ export function createReminderTicks(
 
     async toggle(reminder) {
       const key = externalKey(reminder);
-      const tick = ticks.get(key) ?? { shown: reminder, stored: reminder.completed, writesLeft: 0 };
+      const tick: Tick = ticks.get(key) ?? { shown: reminder, writesLeft: 0 };
       // Completing a repeating reminder moves it on, so a second write would hit the next occurrence.
       if (tick.shown.completed && reminder.repeats) return;
 
@@ -47,7 +47,8 @@ export function createReminderTicks(
       } finally {
         tick.writesLeft -= 1;
         if (tick.writesLeft === 0 && tick.shown.completed !== tick.stored) {
-          tick.shown = { ...reminder, completed: tick.stored };
+          if (tick.stored === undefined) ticks.delete(key);
+          else tick.shown = { ...reminder, completed: tick.stored };
           onChange();
         }
       }
