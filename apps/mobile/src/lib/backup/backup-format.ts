@@ -20,5 +20,3 @@ export interface ChosenFile {
 
 /** Why a file can't be imported. The message is for the user. */
 export class BackupRefusal extends Error {}
-
-export const NOT_A_BACKUP = "This file isn't a Daily Planner backup.";

@@ -1,14 +1,13 @@
 import * as z from "zod/mini";
 
 import { RECORDS_AT_ONCE } from "@/lib/sync/merge-records";
-import { tagSchema } from "@/lib/tags/tag-model";
-import { taskSchema } from "@/lib/tasks/task-model";
+import { TAG_NAME_LIMIT, tagSchema } from "@/lib/tags/tag-model";
+import { DAY_PARTS, NOTES_LIMIT, taskSchema, TITLE_LIMIT } from "@/lib/tasks/task-model";
 
 import {
   BACKUP_FORMAT,
   BACKUP_LIMIT_MB,
   BackupRefusal,
-  NOT_A_BACKUP,
   type Backup,
   type ChosenFile,
 } from "./backup-format";
@@ -16,6 +15,7 @@ import { parseJsonPaced, UnfinishedJson } from "./paced-json";
 import type { Pace } from "./pacer";
 
 const BYTES_AT_ONCE = 100_000;
+const NOT_A_BACKUP = "This file isn't a Daily Planner backup";
 
 const formatSchema = z.object({ format: z.int() });
 const listSchema = z.custom<unknown[]>(Array.isArray);
@@ -25,6 +25,27 @@ const listsSchema = z.object({
   tasks: listSchema,
   otherVersions: z.optional(listSchema),
 });
+
+const AN_INSTANT = "an instant like 2027-01-06T09:00:00Z";
+/** What each field should hold. The schemas' own messages are worded for forms. */
+const EXPECTED: Record<string, string> = {
+  format: `the number ${BACKUP_FORMAT}`,
+  tags: "a list",
+  tasks: "a list",
+  title: `text of 1 to ${TITLE_LIMIT} characters`,
+  notes: `text of at most ${NOTES_LIMIT} characters`,
+  date: "a real date like 2027-01-06",
+  time: "a real time like 13:30",
+  dayPart: `one of ${DAY_PARTS.join(", ")}`,
+  urgent: "true or false",
+  deleted: "true or false",
+  createdAt: AN_INSTANT,
+  updatedAt: AN_INSTANT,
+  completedAt: AN_INSTANT,
+  name: `text of 1 to ${TAG_NAME_LIMIT} characters`,
+  color: "a colour like #2B9668",
+  sortIndex: "a whole number",
+};
 
 async function decode(bytes: Uint8Array, pace: Pace): Promise<string> {
   // Strict, or a file saved in another encoding would import with its accents destroyed.
@@ -36,14 +57,14 @@ async function decode(bytes: Uint8Array, pace: Pace): Promise<string> {
       await pace();
     }
   } catch {
-    throw new BackupRefusal(`${NOT_A_BACKUP} If you edited one, save it as UTF-8 text.`);
+    throw new BackupRefusal(`${NOT_A_BACKUP}: it isn't saved as UTF-8 text.`);
   }
   return text.trim();
 }
 
 async function parse(text: string, pace: Pace): Promise<unknown> {
   if (text === "") throw new BackupRefusal("This file is empty.");
-  if (!text.startsWith("{")) throw new BackupRefusal(NOT_A_BACKUP);
+  if (!text.startsWith("{")) throw new BackupRefusal(`${NOT_A_BACKUP}: it doesn't start with "{".`);
   return parseJsonPaced(text, pace).catch((error: unknown) => {
     throw new BackupRefusal(
       error instanceof UnfinishedJson
@@ -67,13 +88,11 @@ function withSyncFields(record: unknown): unknown {
   };
 }
 
-function describeIssue(issue: z.core.$ZodIssue | undefined): string {
-  const [field] = issue?.path ?? [];
-  if (!issue || field === undefined) return "it isn't a record that can be stored";
-  if (issue.input === undefined) return `"${String(field)}" is missing`;
-  // Zod has no wording of its own here, only what a schema gave it.
-  const reason = issue.message === "Invalid input" ? "" : ` (${issue.message})`;
-  return `"${String(field)}" is invalid${reason}`;
+function describeError({ issues: [issue] }: z.core.$ZodError): string {
+  if (!issue?.path[0]) return "it isn't a record that can be stored";
+  const field = String(issue.path[0]);
+  if (issue.input === undefined) return `"${field}" is missing`;
+  return `"${field}" ${EXPECTED[field] ? `should be ${EXPECTED[field]}` : "is invalid"}`;
 }
 
 async function checkRecords<T extends { id: string }>(
@@ -88,9 +107,7 @@ async function checkRecords<T extends { id: string }>(
     const number = records.length + 1;
     const { data, error } = schema.safeParse(withSyncFields(record), { reportInput: true });
     if (error) {
-      throw new BackupRefusal(
-        `In ${noun} ${number} of this backup, ${describeIssue(error.issues[0])}.`,
-      );
+      throw new BackupRefusal(`In ${noun} ${number} of this backup, ${describeError(error)}.`);
     }
     const twin = numberById.get(data.id);
     if (twin)
@@ -115,8 +132,8 @@ export async function readBackup(file: ChosenFile, pace: Pace): Promise<Backup> 
       "This backup was made by a newer version. Update the app to import it.",
     );
   }
-  const lists = listsSchema.safeParse(document).data;
-  if (!lists) throw new BackupRefusal(NOT_A_BACKUP);
+  const { data: lists, error } = listsSchema.safeParse(document, { reportInput: true });
+  if (error) throw new BackupRefusal(`${NOT_A_BACKUP}: ${describeError(error)}.`);
 
   return {
     tags: await checkRecords("tag", lists.tags, tagSchema, pace),
