@@ -6,7 +6,7 @@ import { StorageError } from "./storage-error";
 
 /**
  * Entry n takes a database from version n to n + 1. A released entry never changes.
- * `body` is the whole record as JSON, unknown fields included. Other columns only serve indexes.
+ * `body` is the whole record as JSON, unknown fields included. Other columns serve indexes and sync.
  */
 const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
   async (sql) => {
@@ -19,6 +19,8 @@ const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
         search_text TEXT,
         tag_ids TEXT,
         version_of TEXT,
+        version TEXT NOT NULL,
+        waiting INTEGER NOT NULL,
         body TEXT NOT NULL
       );
       CREATE INDEX tasks_open ON tasks (open_from) WHERE open_from IS NOT NULL;
@@ -26,7 +28,22 @@ const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
       CREATE INDEX tasks_search ON tasks (search_rank, search_text, tag_ids)
         WHERE search_rank IS NOT NULL;
       CREATE INDEX tasks_versions ON tasks (version_of) WHERE version_of IS NOT NULL;
-      CREATE TABLE tags (id TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);
+      CREATE INDEX tasks_waiting ON tasks (waiting) WHERE waiting;
+      CREATE TABLE tags (
+        id TEXT PRIMARY KEY NOT NULL,
+        version TEXT NOT NULL,
+        waiting INTEGER NOT NULL,
+        body TEXT NOT NULL
+      );
+      CREATE TABLE sync_files (key INTEGER PRIMARY KEY, note TEXT NOT NULL);
+      CREATE TABLE sync_copies (
+        kind TEXT NOT NULL,
+        id TEXT NOT NULL,
+        file INTEGER NOT NULL,
+        version TEXT NOT NULL,
+        PRIMARY KEY (kind, id, file)
+      ) WITHOUT ROWID;
+      CREATE INDEX sync_copies_file ON sync_copies (file);
       CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
     `);
     await upsertTags(sql, STARTER_TAGS);

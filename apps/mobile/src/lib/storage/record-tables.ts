@@ -3,6 +3,7 @@ import type { Task } from "@/lib/tasks/task-model";
 import { foldText } from "@/lib/text/text";
 
 import type { Sql, SqlValue } from "./database";
+import { versionRank } from "./stamp";
 
 /** Any number of rows in one statement: each call crosses to another thread. */
 async function upsert(sql: Sql, table: string, rows: Record<string, SqlValue>[]): Promise<void> {
@@ -16,11 +17,16 @@ async function upsert(sql: Sql, table: string, rows: Record<string, SqlValue>[])
   );
 }
 
+/** Whatever is written waits to be synced, until a file is known to hold that version. */
+function recordRow(record: Task | Tag): Record<string, SqlValue> {
+  return { id: record.id, version: versionRank(record), waiting: 1, body: JSON.stringify(record) };
+}
+
 function taskRow(task: Task): Record<string, SqlValue> {
   const listed = !task.deleted && task.versionOf === undefined;
   const open = listed && task.completedAt === undefined;
   return {
-    id: task.id,
+    ...recordRow(task),
     // The empty string sorts before every date: urgent and dateless tasks are always in the window.
     open_from: open ? (task.urgent ? "" : (task.date ?? "")) : null,
     completed_at: listed ? (task.completedAt ?? null) : null,
@@ -29,7 +35,6 @@ function taskRow(task: Task): Record<string, SqlValue> {
     search_text: listed ? foldText(`${task.title}\n${task.notes ?? ""}`) : null,
     tag_ids: listed ? JSON.stringify(task.tagIds) : null,
     version_of: task.versionOf ?? null,
-    body: JSON.stringify(task),
   };
 }
 
@@ -38,11 +43,7 @@ export function upsertTasks(sql: Sql, tasks: readonly Task[]): Promise<void> {
 }
 
 export function upsertTags(sql: Sql, tags: readonly Tag[]): Promise<void> {
-  return upsert(
-    sql,
-    "tags",
-    tags.map((tag) => ({ id: tag.id, body: JSON.stringify(tag) })),
-  );
+  return upsert(sql, "tags", tags.map(recordRow));
 }
 
 /** Runs a query for `body`. Records were validated on their way in. */

@@ -18,10 +18,10 @@ const AS_SEEN: Record<TaskField, (task: TaskFields, tags: readonly Tag[]) => unk
   deleted: (task) => task.deleted,
 };
 
-const FIELDS = Object.keys(AS_SEEN) as TaskField[];
+export const TASK_FIELDS = Object.keys(AS_SEEN) as TaskField[];
 
 export function differingFields(a: TaskFields, b: TaskFields, tags: readonly Tag[]): TaskField[] {
-  return FIELDS.filter((field) => AS_SEEN[field](a, tags) !== AS_SEEN[field](b, tags));
+  return TASK_FIELDS.filter((field) => AS_SEEN[field](a, tags) !== AS_SEEN[field](b, tags));
 }
 
 export function supersedes(version: Stamp, held: Stamp | undefined): boolean {

@@ -1,6 +1,6 @@
-async function syncNow(): Promise<void> {}
+import { useSync } from "./useSync";
 
 /** Starts a sync. The promise never rejects. */
 export function useSyncNow(): () => Promise<void> {
-  return syncNow;
+  return useSync().now;
 }

@@ -1,0 +1,1 @@
+export { OtherVersionsScreen as default } from "@/screens/OtherVersionsScreen";
