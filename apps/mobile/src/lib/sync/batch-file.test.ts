@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { STARTER_TAGS } from "@/lib/tags/starter-tags";
 import { tagSchema } from "@/lib/tags/tag-model";
