@@ -24,6 +24,8 @@ const ABOVE_LIB = ["@/app/*", "@/screens/*", "@/components/*", "@/design/*"];
 module.exports = defineConfig([
   expoConfig,
   { ignores: [".expo/**", "dist/**", "ios/**", "android/**", "expo-env.d.ts"] },
+  // Libraries document `fc.assert` and the like on their default export.
+  { rules: { "import/no-named-as-default-member": "off" } },
   { files: ["**/*.js", "**/*.mjs"], languageOptions: { globals: globals.node } },
   {
     files: ["src/**/*.{ts,tsx}", "modules/**/*.ts"],

@@ -8,6 +8,7 @@ import { openDatabase } from "@/lib/storage/database";
 import { createRecordStore, type RecordStore } from "@/lib/storage/record-store";
 import { editJournal } from "@/lib/tasks/edit-journal";
 import { openTaskWriter, type TaskWriter } from "@/lib/tasks/task-writer";
+import { createUndoOffers, type UndoOffers } from "@/lib/tasks/undo-offers";
 
 import { applyRecordChange, liveTasksQuery, tagsQuery } from "./record-queries";
 
@@ -15,6 +16,7 @@ import { applyRecordChange, liveTasksQuery, tagsQuery } from "./record-queries";
 export interface Planner {
   records: RecordStore;
   taskWriter: TaskWriter;
+  undoOffers: UndoOffers;
   preferences: PreferenceStore;
   clock: DeviceClock;
   queries: QueryClient;
@@ -44,5 +46,5 @@ export async function openPlanner(): Promise<Planner> {
   ]);
   records.subscribe((change) => applyRecordChange(queries, change));
 
-  return { records, taskWriter, preferences, clock, queries };
+  return { records, taskWriter, undoOffers: createUndoOffers(), preferences, clock, queries };
 }
