@@ -7,7 +7,7 @@ import { corner } from "@/design/tokens";
 import { Dot } from "./Dot";
 import { Glyph, type GlyphName } from "./Glyph";
 import { Label } from "./Label";
-import { Tap, type TapProps } from "./Tap";
+import { pressedState, Tap, type TapProps } from "./Tap";
 
 interface ChipProps extends TapProps {
   label: string;
@@ -24,7 +24,7 @@ export function Chip({ label, chosen, icon, dot, role = "button", ...rest }: Chi
     <Tap
       role={role}
       aria-label={label}
-      aria-checked={role === "button" ? undefined : chosen}
+      {...(role === "button" ? pressedState(chosen) : { "aria-checked": chosen })}
       {...rest}
       style={[styles.chip, chosen && styles.chosen]}
     >
@@ -44,7 +44,7 @@ const useStyles = themed((palette) =>
       alignItems: "center",
       gap: 6,
       maxWidth: "100%",
-      paddingHorizontal: 14,
+      paddingHorizontal: 13,
       borderWidth: 1,
       borderColor: palette.line,
       borderRadius: corner.sheet,

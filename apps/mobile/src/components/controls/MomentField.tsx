@@ -10,7 +10,7 @@ import type { MomentFieldProps } from "./moment-field";
 import { PickerFrame } from "./PickerFrame";
 
 /** A date or time, chosen in the system's picker. */
-export function MomentField({ mode, label, value, onChange }: MomentFieldProps): ReactNode {
+export function MomentField({ mode, label, value, chosen, onChange }: MomentFieldProps): ReactNode {
   const [open, setOpen] = useState(false);
   const formats = useFormats();
   const today = useToday();
@@ -22,11 +22,11 @@ export function MomentField({ mode, label, value, onChange }: MomentFieldProps):
   return (
     <>
       <Chip
-        label={shown || "Pick"}
+        label={(chosen !== false && shown) || "Pick"}
         aria-label={label}
         aria-valuetext={shown || "None"}
         icon={isDate ? "calendar-outline" : "time-outline"}
-        chosen={false}
+        chosen={chosen === true}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);

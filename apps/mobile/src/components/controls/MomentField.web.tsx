@@ -9,7 +9,7 @@ function readInput(input: HTMLInputElement): string {
   return input.validity.badInput ? INCOMPLETE : input.value;
 }
 
-export function MomentField({ mode, label, value, onChange }: MomentFieldProps): ReactNode {
+export function MomentField({ mode, label, value, chosen, onChange }: MomentFieldProps): ReactNode {
   const palette = usePalette();
   const input = useRef<HTMLInputElement>(null);
 
@@ -40,9 +40,9 @@ export function MomentField({ mode, label, value, onChange }: MomentFieldProps):
         minHeight: TOUCH,
         maxWidth: "100%",
         padding: "0 12px",
-        border: `1px solid ${palette.line}`,
+        border: `1px solid ${chosen ? palette.brand : palette.line}`,
         borderRadius: corner.sheet,
-        background: palette.card,
+        background: chosen ? palette.brandWash : palette.card,
         color: value ? palette.ink : palette.softInk,
         colorScheme: palette.scheme,
         font: "15px system-ui, sans-serif",

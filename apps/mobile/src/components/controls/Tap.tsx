@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { createContext, use, type ReactNode, type Ref } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -18,19 +18,38 @@ export interface TapProps extends Omit<PressableProps, "style" | "onPress"> {
   ref?: Ref<View>;
 }
 
+/** True inside something that is being swiped: a browser ends a mouse drag with a click. */
+export const TapsSuspended = createContext(false);
+
+/** Props for a button that stays chosen. Phones read the first and browsers the second. */
+export function pressedState(
+  pressed: boolean,
+): Pick<TapProps, "accessibilityState"> & { "aria-pressed": boolean } {
+  return { accessibilityState: { selected: pressed }, "aria-pressed": pressed };
+}
+
 /** The base of every control: big enough for a thumb, and it shows that it is pressed. */
-export function Tap({ role = "button", style, disabled, onPress, ...rest }: TapProps): ReactNode {
+export function Tap({
+  role = "button",
+  style,
+  disabled,
+  onPress,
+  onLongPress,
+  ...rest
+}: TapProps): ReactNode {
+  const suspended = use(TapsSuspended);
   return (
     <Pressable
       {...rest}
       {...spaceKeyProps(role, onPress)}
       role={role}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={() => suspended || onPress?.()}
+      onLongPress={suspended ? undefined : onLongPress}
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && !suspended && styles.pressed,
         disabled && styles.disabled,
       ]}
     />

@@ -3,6 +3,8 @@ export interface MomentFieldProps {
   label: string;
   /** YYYY-MM-DD or HH:mm, and "" for none. In a browser it is INCOMPLETE while half typed. */
   value: string;
+  /** Draws it as the chosen one among chips. */
+  chosen?: boolean;
   onChange: (value: string) => void;
 }
 
