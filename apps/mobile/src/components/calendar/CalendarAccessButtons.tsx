@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Glyph } from "@/components/controls/Glyph";
 import { Label } from "@/components/controls/Label";
-import { space, TOUCH } from "@/design/tokens";
+import { themed } from "@/design/theming";
+import { corner, space, TOUCH } from "@/design/tokens";
 import type { SourceKind } from "@/lib/calendar/calendar-model";
 import { useCalendarActions, useCalendarSetup } from "@/lib/calendar/useCalendarWeek";
 
@@ -12,6 +13,7 @@ import { SampleCalendars } from "./SampleCalendars";
 import { SOURCE_KINDS } from "./source-kinds";
 
 function AccessButton({ kind }: { kind: SourceKind }): ReactNode {
+  const styles = useStyles();
   const access = useCalendarSetup().access[kind];
   const { askForAccess } = useCalendarActions();
   const { permission, contents, icon } = SOURCE_KINDS[kind];
@@ -39,6 +41,7 @@ function AccessButton({ kind }: { kind: SourceKind }): ReactNode {
 
 /** Asks for each permission that the platform has, and shows the answers. */
 export function CalendarAccessButtons(): ReactNode {
+  const styles = useStyles();
   const { kinds } = useCalendarSetup();
   return (
     <View style={styles.buttons}>
@@ -50,15 +53,20 @@ export function CalendarAccessButtons(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { gap: space.cozy },
-  answer: { gap: space.tight },
-  granted: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.snug,
-    minHeight: TOUCH,
-  },
-  centred: { flexShrink: 1, textAlign: "center" },
-});
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    buttons: { gap: space.cozy },
+    answer: { gap: space.tight },
+    granted: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: space.snug,
+      minHeight: TOUCH,
+      borderWidth: 1,
+      borderColor: palette.line,
+      borderRadius: corner.sheet,
+    },
+    centred: { flexShrink: 1, textAlign: "center" },
+  }),
+);

@@ -1,6 +1,6 @@
 import { casual, Chrono, type ParsedResult, type Parser } from "chrono-node/en";
 
-import type { PlainDate } from "@/lib/clock/dates";
+import { daysFrom, shiftDate, type PlainDate } from "@/lib/clock/dates";
 import type { DayPart } from "@/lib/tasks/task-model";
 
 export interface Span {
@@ -32,8 +32,10 @@ type Reading = Pick<Mention, "meaning" | "certainty"> | undefined;
 
 const DAY_PART_WORDS: Record<string, DayPart | undefined> = {
   "first thing": "morning",
+  am: "morning",
   morning: "morning",
   lunchtime: "midday",
+  pm: "midday",
   afternoon: "midday",
   evening: "evening",
   night: "evening",
@@ -51,10 +53,16 @@ const EXTRA_PARSERS: Parser[] = [
     pattern: () => /\b(?:(?:this )?lunchtime|first thing|(?:the )?day after tomorrow)\b/i,
     extract: () => ({}),
   },
+  // In capitals, PM is more often a person.
+  { pattern: () => /\b[ap]m\b/, extract: () => ({}) },
 ];
 
 export function plainDate(year: number, month: number, day: number): PlainDate {
   return new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
+}
+
+export function weekdayOf(date: PlainDate): number {
+  return new Date(date).getUTCDay();
 }
 
 function putsDayFirst(locale: string): boolean {
@@ -111,17 +119,8 @@ function readWeekday(words: string, weekday: number, date: PlainDate): Reading {
     : { meaning: { kind: "weekday", weekday, thisWeek: placed }, certainty };
 }
 
-function read(words: string, result: ParsedResult, today: PlainDate, locale: string): Reading {
-  const { start } = result;
-  const [year = 0, month = 0, day = 0, weekday = 0, hour = 0, minute = 0] = (
-    ["year", "month", "day", "weekday", "hour", "minute"] as const
-  ).map((component) => Number(start.get(component)));
-  // Also false for NaN, which is what "in 9999999 years" comes to.
-  if (!(year < Number(today.slice(0, 4)) + YEARS_AHEAD) || year < 1000 || hour > 23)
-    return undefined;
-  const date = plainDate(year, month, day);
-  const tags = result.tags();
-
+/** Words such as "tomorrow", "noon" and "this evening". `date` is chrono's date for them. */
+function readNamedMoment(words: string, date: PlainDate, today: PlainDate): Reading {
   const dayPart = DAY_PART_WORDS[words.replace(/^this /, "")];
   if (dayPart) {
     return words.startsWith("this")
@@ -137,33 +136,58 @@ function read(words: string, result: ParsedResult, today: PlainDate, locale: str
     const dayPart = words === "tonight" ? "evening" : undefined;
     return { meaning: { kind: "date", date, dayPart }, certainty: "sure" };
   }
-  if (words === "this weekend" && new Date(today).getUTCDay() === 0) {
+  if (words.endsWith("after tomorrow")) {
+    return { meaning: { kind: "date", date: shiftDate(today, 2) }, certainty: "sure" };
+  }
+  if (words === "this weekend" && weekdayOf(today) === 0) {
     return { meaning: { kind: "date", date: today }, certainty: "likely" };
   }
-  if (words.endsWith("after tomorrow")) {
-    return { meaning: { kind: "date", date: plainDate(year, month, day + 2) }, certainty: "sure" };
+}
+
+/** "In 3 days", "next week", "in 2 hours". `minutes` is how far ahead chrono put it. */
+function readDistance(words: string, date: PlainDate, minutes: number): Reading {
+  if (/^(in .*(day|week|month)s?|next (week|month))$/.test(words)) {
+    return { meaning: { kind: "date", date }, certainty: "doubtful" };
   }
-  if (tags.has("result/relativeDate")) {
-    if (/^(in .*(day|week|month)s?|next (week|month))$/.test(words)) {
-      return { meaning: { kind: "date", date }, certainty: "doubtful" };
-    }
-    if (!/^in .*(hour|hr|minute|min)s?$/.test(words)) return undefined;
-    const minutes =
-      (Date.UTC(year, month - 1, day, hour - 12, minute) - Date.parse(today)) / 60_000;
+  if (/^in .*(hour|hr|minute|min)s?$/.test(words)) {
     return { meaning: { kind: "delay", minutes }, certainty: "doubtful" };
+  }
+}
+
+/** "14 Feb", "the 15th", "2027-02-14". */
+function readWrittenDate(words: string, { start }: ParsedResult, date: PlainDate): Reading {
+  const [month, day] = [Number(start.get("month")), Number(start.get("day"))];
+  // Chrono gives "now" a day too.
+  if (!/\d|first|second|third|th\b/.test(words)) return undefined;
+  if (!start.isCertain("month")) return { meaning: { kind: "dayOfYear", day }, certainty: "hint" };
+  const certainty =
+    /\d(st|nd|rd|th)\b/.test(words) && !/^(may|march)/.test(words) ? "sure" : "likely";
+  if (!start.isCertain("year")) return { meaning: { kind: "dayOfYear", month, day }, certainty };
+  return Number(date.slice(8)) === day ? { meaning: { kind: "date", date }, certainty } : undefined;
+}
+
+function read(words: string, result: ParsedResult, today: PlainDate, locale: string): Reading {
+  const { start } = result;
+  const [year = 0, month = 0, day = 0, weekday = 0, hour = 0, minute = 0] = (
+    ["year", "month", "day", "weekday", "hour", "minute"] as const
+  ).map((component) => Number(start.get(component)));
+  // False for NaN too, which is what "in 9999999 years" comes to.
+  const inReach = year >= 1000 && year < Number(today.slice(0, 4)) + YEARS_AHEAD;
+  if (!inReach || hour > 23) return undefined;
+
+  const date = plainDate(year, month, day);
+  const named = readNamedMoment(words, date, today);
+  if (named) return named;
+
+  const tags = result.tags();
+  if (tags.has("result/relativeDate")) {
+    const minutesFromNoon = (daysFrom(today, date) * 24 + hour - 12) * 60 + minute;
+    return readDistance(words, date, minutesFromNoon);
   }
   if (tags.has("parser/ENTimeExpressionParser")) return readTime(words, hour, minute);
   if (tags.has("parser/SlashDateFormatParser")) return readNumericDate(words, result, locale);
-  if (!start.isCertain("day")) {
-    return start.isCertain("weekday") ? readWeekday(words, weekday, date) : undefined;
-  }
-  if (!/\d|first|second|third|th\b/.test(words)) return undefined;
-  if (!start.isCertain("month")) return { meaning: { kind: "dayOfYear", day }, certainty: "hint" };
-  if (start.isCertain("year") && Number(date.slice(8)) !== day) return undefined;
-  return {
-    meaning: start.isCertain("year") ? { kind: "date", date } : { kind: "dayOfYear", month, day },
-    certainty: /\d(st|nd|rd|th)\b/.test(words) && !/^(may|march)/.test(words) ? "sure" : "likely",
-  };
+  if (start.isCertain("day")) return readWrittenDate(words, result, date);
+  return start.isCertain("weekday") ? readWeekday(words, weekday, date) : undefined;
 }
 
 /** Every reading that chrono offers, left to right, the longest winning where two overlap. */

@@ -1,7 +1,7 @@
 import { MINUTE_MS, shiftDate, type PlainDate, type PlainTime } from "@/lib/clock/dates";
 import type { DayPart } from "@/lib/tasks/task-model";
 
-import { plainDate, type Meaning } from "./mentions";
+import { plainDate, weekdayOf, type Meaning } from "./mentions";
 
 export interface When {
   date?: PlainDate;
@@ -18,10 +18,6 @@ type MeaningOf<Kind> = Extract<Meaning, { kind: Kind }>;
 
 /** A leap day comes round within eight years. */
 const MONTHS_AHEAD = 96;
-
-function weekdayOf(date: PlainDate): number {
-  return new Date(date).getUTCDay();
-}
 
 function nextDayOfYear(
   { month, day }: MeaningOf<"dayOfYear">,

@@ -103,6 +103,11 @@ test.each([
   ["Put recycling out Sunday evening", "Put recycling out | 01-10 evening"],
   ["Blood test on Mon 11 Jan, 08:20", "Blood test | 01-11 08:20"],
   ["Email accountant first thing tomorrow", "Email accountant | 01-07 morning"],
+  ["Friday stand-up 9am", "stand-up | 01-08 09:00"],
+  ["Meet 3pm Friday room 4", "Meet room 4 | 01-08 15:00"],
+  ["Webinar 13 Jan, 2pm EST", "Webinar, 2pm EST | 01-13"],
+  ["Call HMRC Tomorrow", "Call HMRC | 01-07"],
+  ["Gas engineer weds pm", "Gas engineer | 01-13 midday"],
 ])("%j is understood as %j", (title, expected) => {
   expect(suggest(title)).toBe(expected);
 });
@@ -193,6 +198,8 @@ test.each([
   "Write 500 words a day",
   "Keep thermostat at 19",
   "Ask about Saturday opening hours",
+  "Tell them where I am",
+  "Watch Friday Night Lights",
 ])("%j gets no suggestion", (title) => {
   expect(suggest(title)).toBeUndefined();
 });

@@ -22,6 +22,8 @@ const NUMBERED =
 const NEW_CLAUSE =
   /^\s+(?:about|after|at|because|before|for|if|in|latest|on|or|please|re|sharp|so|then|to|when|with|and|ask|book|bring|buy|call|cancel|check|clean|collect|do|drop|email|finish|get|go|make|meet|order|pay|phone|pick|renew|return|ring|see|send|submit|take|text|visit|write)\b/i;
 
+const NAMED_ZONE = /^ (?:UTC|GMT|BST|IST|JST|CES?T|A?[ECMP][SD]T|ET)\b/i;
+
 const PHRASE_END = /^\s*(?:$|[#(),;!?–—]|[-.:](?:\s|$))/;
 
 function isLetter(character = ""): boolean {
@@ -42,10 +44,8 @@ function isEmbedded(before: string, after: string): boolean {
 /** "USA Today", "Tomorrow Never Dies", "the SAT". */
 function isName(before: string, words: string, after: string): boolean {
   if (words === "SAT") return /[a-z]/.test(before + after);
-  return (
-    /^To(?:day|night|morrow)$/.test(words) &&
-    (/\s[A-Z]\w+ $/.test(before) || /^ [A-Z][a-z]/.test(after))
-  );
+  if (words === "Today" && /\s[A-Z]\w+ $/.test(before)) return true;
+  return /^To(?:day|night|morrow)$/.test(words) && /^ [A-Z][a-z]/.test(after);
 }
 
 function isRuledOut({ from, to, meaning, certainty }: Mention, title: string): boolean {
@@ -81,6 +81,8 @@ function continues(phrase: readonly Mention[], next: Mention, title: string): bo
 
 function endsWell(mention: Mention, title: string): boolean {
   const after = title.slice(mention.to);
+  // A time in a named zone may not be that time on the user's clock.
+  if (mention.meaning.kind === "time" && NAMED_ZONE.test(after)) return false;
   if (mention.certainty === "sure" || PHRASE_END.test(after)) return true;
   // "Saturday morning parkrun" opens with its day, where "Saturday Night Live" is a name.
   const followsOpeningDay = /^\w+day $/i.test(title.slice(0, mention.from));
@@ -109,12 +111,23 @@ export function keepMeant(
     else phrases.push([mention]);
   }
 
+  // In "Friday stand-up 9am" the time shows that the only day named is meant.
+  const days = mentions.filter(
+    ({ meaning }) => meaning.kind !== "time" && meaning.kind !== "dayPart",
+  );
+  const hasTime = mentions.some(
+    (mention) =>
+      mention.meaning.kind === "time" && mention.certainty !== "hint" && endsWell(mention, title),
+  );
+  const vouchedFor = hasTime && days.length === 1 && days[0]?.certainty === "likely" && days[0];
+
   return phrases.flatMap((phrase) => {
     const [first] = phrase;
     if (!first || phrase.some(isPast) || isRuledOut(first, title)) return [];
     // From the right, since "sun" in "tomorrow sun cream" belongs to what follows.
     for (let last = phrase.at(-1); last; last = phrase.at(-1)) {
-      if (!isEmbedded("", title.slice(last.to)) && endsWell(last, title)) break;
+      const standsAlone = !isEmbedded("", title.slice(last.to));
+      if (standsAlone && (last === vouchedFor || endsWell(last, title))) break;
       phrase.pop();
     }
     const isLoneHint = phrase.length === 1 && first.certainty === "hint";
