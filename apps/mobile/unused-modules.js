@@ -3,44 +3,70 @@
 // which comes to need one fails a test. To use one, take it off this list.
 const { dirname, join } = require("node:path");
 
-const rootOf = (library) => dirname(require.resolve(`${library}/package.json`));
+/** A library can ship several builds, and Metro and Jest don't always take the same one. */
+function filesOf(library, builds, names) {
+  const root = dirname(require.resolve(`${library}/package.json`));
+  return builds.flatMap((build) => names.map((name) => join(root, build.replace("*", name))));
+}
 
-// Each library ships two builds, and Metro and Jest don't always take the same one.
-const inZod = (name) => [".js", ".cjs"].map((ending) => join(rootOf("zod"), "v4", name + ending));
-const inReanimated = (name) =>
-  [`src/${name}.ts`, `lib/module/${name}.js`].map((path) =>
-    join(rootOf("react-native-reanimated"), path),
-  );
+/** Translated messages, JSON Schema, cyclic values, and compiling, serialising or deriving schemas. */
+const zodExtras = filesOf(
+  "zod",
+  ["v4/*.js", "v4/*.cjs"],
+  [
+    "locales/index",
+    "core/compile",
+    "core/json-schema-generator",
+    "core/json-schema-processors",
+    "core/memoizer",
+    "core/serialize",
+    "core/to-json-schema",
+    "mini/deep-partial",
+    "mini/deserialize",
+    "mini/in-out",
+  ],
+);
 
-/** Zod's translated messages, its JSON Schema conversion, and compiling or serialising a schema. */
-const zodExtras = [
-  "locales/index",
-  "core/compile",
-  "core/json-schema-generator",
-  "core/json-schema-processors",
-  "core/serialize",
-  "core/to-json-schema",
-  "mini/deserialize",
-].flatMap(inZod);
+/** The entering and exiting presets, other than Fade and Slide. */
+const showyAnimations = filesOf(
+  "react-native-reanimated",
+  [
+    "src/layoutReanimation/defaultAnimations/*.ts",
+    "lib/module/layoutReanimation/defaultAnimations/*.js",
+  ],
+  ["Bounce", "Flip", "Lightspeed", "Pinwheel", "Roll", "Rotate", "Stretch", "Zoom"],
+);
 
-/** Reanimated's entering and exiting presets, other than Fade and Slide. */
-const showyAnimations = [
-  "Bounce",
-  "Flip",
-  "Lightspeed",
-  "Pinwheel",
-  "Roll",
-  "Rotate",
-  "Stretch",
-  "Zoom",
-].flatMap((name) => inReanimated(`layoutReanimation/defaultAnimations/${name}`));
+/** The app takes only gestures from this library, and none of its ready-made controls. */
+const gestureControls = [
+  ...filesOf(
+    "react-native-gesture-handler",
+    ["src/components/*"],
+    ["DrawerLayout.tsx", "Swipeable.tsx", "Pressable/index.ts", "touchables/index.ts"],
+  ),
+  ...filesOf(
+    "react-native-gesture-handler",
+    ["lib/commonjs/components/*.js", "lib/module/components/*.js"],
+    ["DrawerLayout", "Swipeable", "Pressable/index", "touchables/index"],
+  ),
+];
 
-/** What expo-router needs only to draw Stack.Toolbar and the icons of NativeTabs on Android. */
-const routerExtras = [require.resolve("@expo/ui/jetpack-compose"), require.resolve("expo-symbols")];
+/** What expo-router needs only to draw Tabs, and Stack.Toolbar and NativeTabs' icons on Android. */
+const routerExtras = [
+  ...filesOf(
+    "expo-router",
+    ["build/react-navigation/bottom-tabs/views/*.js"],
+    ["BottomTabBar", "BottomTabView"],
+  ),
+  require.resolve("@expo/ui/jetpack-compose"),
+  require.resolve("expo-symbols"),
+];
 
 /** Reanimated calls these only when it runs in a browser. */
-const browserAnimations = ["layoutReanimation/web/index", "layoutReanimation/web/domUtils"].flatMap(
-  inReanimated,
+const browserAnimations = filesOf(
+  "react-native-reanimated",
+  ["src/layoutReanimation/web/*.ts", "lib/module/layoutReanimation/web/*.js"],
+  ["index", "domUtils"],
 );
 
 /** Both are called only under `__DEV__`. */
@@ -53,6 +79,7 @@ const developmentTools = [
 exports.unusedModules = ({ platform, dev }) => [
   ...zodExtras,
   ...showyAnimations,
+  ...gestureControls,
   ...routerExtras,
   ...(platform === "web" ? [] : browserAnimations),
   ...(dev ? [] : developmentTools),
