@@ -13,10 +13,12 @@ export function BackupCard({ exportOnly }: { exportOnly?: boolean }): ReactNode 
   const busy = progress !== undefined;
   return (
     <View>
-      <Card title="Backup">
+      <Card
+        title="Backup"
+        footnote={`One file with all your tasks and tags.${exportOnly ? "" : " Importing merges it with what is here."}`}
+      >
         <CardRow
           label="Export backup"
-          detail="All tasks and tags, in one file"
           leading={<Glyph name="share-outline" />}
           disabled={busy}
           onPress={exportAll}
@@ -24,7 +26,6 @@ export function BackupCard({ exportOnly }: { exportOnly?: boolean }): ReactNode 
         {!exportOnly && (
           <CardRow
             label="Import backup"
-            detail="Merges with what is here"
             leading={<Glyph name="download-outline" />}
             disabled={busy}
             onPress={importFile}

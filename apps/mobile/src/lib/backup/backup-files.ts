@@ -3,6 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { ChosenFile } from "./backup-format";
+import type { Pace } from "./pacer";
 
 /** Lets the user choose a file, and passes it to `read`. Resolves to undefined if they cancel. */
 export async function withChosenFile<T>(
@@ -20,13 +21,20 @@ export async function withChosenFile<T>(
 }
 
 /** Hands a JSON file to the user, who chooses where it goes. */
-export async function handOverFile(name: string, text: string): Promise<void> {
+export async function handOverFile(
+  name: string,
+  pieces: readonly string[],
+  pace: Pace,
+): Promise<void> {
   // The receiving app may read the file after the sheet has closed, so it stays until the next one.
   const folder = new Directory(Paths.cache, "backup");
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
   file.create();
-  file.write(text);
+  for (const piece of pieces) {
+    file.write(piece, { append: true });
+    await pace();
+  }
   await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
 }

@@ -13,9 +13,14 @@ export const withChosenFile: typeof Native.withChosenFile = async (read) => {
   return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
 };
 
-export const handOverFile: typeof Native.handOverFile = async (name, text) => {
+export const handOverFile: typeof Native.handOverFile = async (name, pieces, pace) => {
+  const encoded: Blob[] = [];
+  for (const piece of pieces) {
+    encoded.push(new Blob([piece]));
+    await pace();
+  }
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+  link.href = URL.createObjectURL(new Blob(encoded, { type: "application/json" }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);

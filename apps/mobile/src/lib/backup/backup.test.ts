@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readFileSync } from "node:fs";
 
 import { selectRecords, selectTags } from "@/lib/storage/record-tables";
@@ -25,6 +25,10 @@ async function importInto(records, content) {
   return importBackup(records, await read(content), pace);
 }
 
+async function exportText(records) {
+  return (await writeBackup(records)).join("");
+}
+
 async function installWith(content) {
   const records = await openTestRecords();
   await importInto(records, content);
@@ -47,7 +51,7 @@ describe("a backup written by version 1", () => {
     const records = await openTestRecords();
     const result = await importInto(records, V1);
     expect(describeImport(result)).toBe("Imported 4 tasks and 2 tags.");
-    expect(JSON.parse(await writeBackup(records))).toEqual(JSON.parse(V1));
+    expect(JSON.parse(await exportText(records))).toEqual(JSON.parse(V1));
     expect(
       showTags((await stored(records)).tags)
         .map(({ name }) => name)
@@ -121,7 +125,7 @@ describe("importing", () => {
     const records = await installWith(WITHOUT_SYNC_FIELDS);
     await edit(records, "a", { notes: "Mine" });
     await importInto(records, backupText([plainTask("a", { updatedAt: "2027-02-01T00:00:00Z" })]));
-    expect(JSON.parse(await writeBackup(records))).toMatchObject({
+    expect(JSON.parse(await exportText(records))).toMatchObject({
       tasks: [{ id: "a", updatedAt: "2027-02-01T00:00:00.000Z" }],
       otherVersions: [{ versionOf: "a", notes: "Mine" }],
     });
@@ -142,7 +146,7 @@ describe("importing", () => {
     const first = await installWith(backupText(longHistory(20_000), [WORK]));
     const [original, copy] = [
       await stored(first),
-      await stored(await installWith(await writeBackup(first))),
+      await stored(await installWith(await exportText(first))),
     ];
     expect(copy.tasks).toHaveLength(20_000);
     expect(JSON.stringify(copy)).toBe(JSON.stringify(original));
@@ -155,7 +159,7 @@ test("an export lists no deleted tag on a task, but keeps one that hasn't arrive
     records,
     backupText([plainTask("z", { tagIds: ["starter-hobbies", "unknown"] })]),
   );
-  expect(JSON.parse(await writeBackup(records)).tasks.at(-1).tagIds).toEqual(["unknown"]);
+  expect(JSON.parse(await exportText(records)).tasks.at(-1).tagIds).toEqual(["unknown"]);
 });
 
 describe("refusing", () => {
@@ -235,7 +239,7 @@ describe("fuzzing", () => {
           if (!backup) return;
           const records = await openTestRecords();
           await importBackup(records, backup, pace);
-          const again = await read(await writeBackup(records));
+          const again = await read(await exportText(records));
           const ids = ({ tasks, otherVersions }) =>
             [...tasks, ...otherVersions].map(({ id }) => id).sort();
           expect(ids(again)).toEqual(ids(backup));

@@ -56,8 +56,9 @@ export function useBackup(): BackupControls {
 
   function exportAll(): void {
     setStatus({ progress: "Preparing the backup…" });
+    const name = `daily-planner-${clock.reading.get().date}.json`;
     writeBackup(records)
-      .then((text) => handOverFile(`daily-planner-${clock.reading.get().date}.json`, text))
+      .then((pieces) => handOverFile(name, pieces, createPacer()))
       // Neither a share sheet nor a download says whether the file was kept, so nor do we.
       .then(() => end("export", undefined))
       .catch((error: unknown) => fail("export", error));

@@ -7,12 +7,18 @@ import { BACKUP_FORMAT } from "./backup-format";
 
 const PAGE_SIZE = 500;
 
-function listOf(lines: readonly string[]): string {
-  return lines.length === 0 ? "[]" : `[\n    ${lines.join(",\n    ")}\n  ]`;
+/** A JSON list with a record on each line, in pieces of a page or less. */
+function listInPieces(lines: readonly string[]): string[] {
+  const pieces = ["["];
+  for (let start = 0; start < lines.length; start += PAGE_SIZE) {
+    const page = lines.slice(start, start + PAGE_SIZE);
+    pieces.push(`${start === 0 ? "" : ","}\n    ${page.join(",\n    ")}`);
+  }
+  return [...pieces, "\n  ]"];
 }
 
-/** Everything as of one moment, as JSON with a record on each line. */
-export function writeBackup(records: RecordStore): Promise<string> {
+/** Everything as of one moment, as JSON in pieces that are each quick to write out. */
+export function writeBackup(records: RecordStore): Promise<string[]> {
   return records.read(async (sql) => {
     const tags = (await selectTags(sql)).sort((a, b) => a.sortIndex - b.sortIndex);
     const tasks: string[] = [];
@@ -32,12 +38,14 @@ export function writeBackup(records: RecordStore): Promise<string> {
       }
     } while (page.length === PAGE_SIZE);
 
-    return `{
-  "format": ${BACKUP_FORMAT},
-  "tags": ${listOf(tags.map((tag) => JSON.stringify(tag)))},
-  "tasks": ${listOf(tasks)},
-  "otherVersions": ${listOf(otherVersions)}
-}
-`;
+    return [
+      `{\n  "format": ${BACKUP_FORMAT},\n  "tags": `,
+      ...listInPieces(tags.map((tag) => JSON.stringify(tag))),
+      ',\n  "tasks": ',
+      ...listInPieces(tasks),
+      ',\n  "otherVersions": ',
+      ...listInPieces(otherVersions),
+      "\n}\n",
+    ];
   });
 }
