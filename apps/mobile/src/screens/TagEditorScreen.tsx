@@ -1,6 +1,5 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { useRef, useState, type ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { Card } from "@/components/controls/Card";
@@ -10,8 +9,8 @@ import { Notice } from "@/components/controls/Notice";
 import { TextField } from "@/components/controls/TextField";
 import { Sheet } from "@/components/shell/Sheet";
 import { ColorChoice } from "@/components/tags/ColorChoice";
-import { ask } from "@/lib/feedback/question";
 import { goBack } from "@/lib/navigation/go-back";
+import { useLeaveGuard } from "@/lib/navigation/useLeaveGuard";
 import { unusedColor } from "@/lib/tags/tag-colors";
 import { tagNameProblem, type TagChanges } from "@/lib/tags/tag-edits";
 import { useTagEdits } from "@/lib/tags/useTagEdits";
@@ -20,14 +19,12 @@ import { useTags } from "@/lib/tags/useTags";
 /** Edits the tag named by the `id` parameter, or adds one when there is none. */
 export function TagEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const navigation = useNavigation();
   const edits = useTagEdits();
   const current = useTags();
   // Only what the user touched is saved, so a change that syncs in meanwhile is kept.
   const [changes, setChanges] = useState<TagChanges>({});
-  // The list as it was when the user finished, so that the closing sheet doesn't react to its own edit.
+  // Held from the moment of saving, so that the closing sheet doesn't react to its own edit.
   const [frozen, setFrozen] = useState<typeof current>();
-  const [done, setDone] = useState(false);
   const writing = useRef(false);
 
   const tags = frozen ?? current;
@@ -42,15 +39,7 @@ export function TagEditorScreen(): ReactNode {
   const problem = changes.name === undefined ? undefined : tagNameProblem(name, others);
   const changed = name !== stored.name || color !== stored.color || position !== stored.position;
 
-  useEffect(() => (done ? goBack() : undefined), [done]);
-  usePreventRemove(changed && !done, ({ data }) => {
-    void ask({
-      title: "Discard changes?",
-      yes: "Discard",
-      no: "Keep editing",
-      destructive: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
-  });
+  const close = useLeaveGuard(changed);
 
   function change(more: TagChanges): void {
     setChanges((earlier) => ({ ...earlier, ...more }));
@@ -60,7 +49,7 @@ export function TagEditorScreen(): ReactNode {
     if (writing.current) return;
     writing.current = true;
     setFrozen(tags);
-    if (await write()) return setDone(true);
+    if (await write()) return close();
     writing.current = false;
     setFrozen(undefined);
   }
@@ -73,7 +62,7 @@ export function TagEditorScreen(): ReactNode {
 
   if (id !== undefined && !tag) {
     return (
-      <Sheet title="Edit tag" onClose={() => setDone(true)}>
+      <Sheet title="Edit tag" onClose={close}>
         <Notice text="This tag has been deleted." />
       </Sheet>
     );

@@ -6,6 +6,7 @@ import { useReorderableDrag } from "react-native-reorderable-list";
 import { CardRow } from "@/components/controls/CardRow";
 import { Dot } from "@/components/controls/Dot";
 import { Glyph } from "@/components/controls/Glyph";
+import { Swipe } from "@/components/controls/Swipe";
 import { Tap } from "@/components/controls/Tap";
 import { themed } from "@/design/theming";
 import { corner, space } from "@/design/tokens";
@@ -30,29 +31,36 @@ export function TagRow({ tag, onMoveUp, onMoveDown, onDelete }: TagRowProps): Re
 
   return (
     <View style={styles.spacing}>
-      <View testID="tag-row" style={styles.card}>
-        <Tap
-          aria-label={tag.name}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.run?.()
-          }
-          onPress={() => router.push({ pathname: "/tag", params: { id: tag.id } })}
-          style={styles.name}
-        >
-          <CardRow label={tag.name} leading={<Dot color={tag.color} size={14} />} />
-        </Tap>
-        {/* Only for a finger or a mouse. Others have the actions above, and the editor. */}
-        <Pressable
-          testID="tag-handle"
-          aria-hidden
-          tabIndex={-1}
-          onPressIn={drag}
-          style={styles.handle}
-        >
-          <Glyph name="reorder-two-outline" size={24} />
-        </Pressable>
-      </View>
+      <Swipe
+        id={tag.id}
+        rightActions={[
+          { label: "Delete", icon: "trash-outline", destructive: true, run: onDelete },
+        ]}
+      >
+        <View testID="tag-row" style={styles.card}>
+          <Tap
+            aria-label={tag.name}
+            accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions.find(({ name }) => name === nativeEvent.actionName)?.run?.()
+            }
+            onPress={() => router.push({ pathname: "/tag", params: { id: tag.id } })}
+            style={styles.name}
+          >
+            <CardRow label={tag.name} leading={<Dot color={tag.color} size={14} />} />
+          </Tap>
+          {/* Only for a finger or a mouse. Others have the actions above, and the editor. */}
+          <Pressable
+            testID="tag-handle"
+            aria-hidden
+            tabIndex={-1}
+            onPressIn={drag}
+            style={styles.handle}
+          >
+            <Glyph name="reorder-two-outline" size={24} />
+          </Pressable>
+        </View>
+      </Swipe>
     </View>
   );
 }

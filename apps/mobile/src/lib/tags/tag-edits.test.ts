@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { selectTags, selectTasksById } from "@/lib/storage/record-tables";
 import { saveTaskEdits } from "@/lib/tasks/task-edits";
