@@ -3,38 +3,52 @@ import { StyleSheet, View } from "react-native";
 
 import { CalendarAccessButtons } from "@/components/calendar/CalendarAccessButtons";
 import { Button } from "@/components/controls/Button";
-import { Card } from "@/components/controls/Card";
-import { CardRow } from "@/components/controls/CardRow";
-import { Glyph } from "@/components/controls/Glyph";
+import { Glyph, type GlyphName } from "@/components/controls/Glyph";
 import { Label } from "@/components/controls/Label";
 import { Page } from "@/components/shell/Page";
-import { space } from "@/design/tokens";
+import { themed } from "@/design/theming";
+import { corner, space, TOUCH } from "@/design/tokens";
+import { useCalendarSetup } from "@/lib/calendar/useCalendarWeek";
 import { usePreference } from "@/lib/preferences/usePreference";
 
+function Point({ icon, title, text }: { icon: GlyphName; title: string; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.point}>
+      <View style={styles.badge}>
+        <Glyph name={icon} size={22} tone="brand" />
+      </View>
+      <View style={styles.words}>
+        <Label kind="strong" heading={2}>
+          {title}
+        </Label>
+        <Label tone="softInk">{text}</Label>
+      </View>
+    </View>
+  );
+}
+
 export function WelcomeScreen(): ReactNode {
+  const styles = useStyles();
   const [, setOnboardingDone] = usePreference("onboardingDone");
+  const hasReminders = useCalendarSetup().kinds.includes("reminderList");
   return (
     <Page title="Welcome" back={false}>
-      <Label kind="headline" style={styles.lead}>
-        Your whole day in one list, in the order you&apos;ll do it.
-      </Label>
-      <Card>
-        <CardRow
-          label="Today and this week"
-          detail="Morning, Midday and Evening, with no endless backlog."
-          leading={<Glyph name="sunny-outline" size={24} tone="brand" />}
-        />
-        <CardRow
-          label="Beside what you already have"
-          detail="With your permission, calendar events and reminders join your tasks. Without it, tasks work just the same."
-          leading={<Glyph name="calendar-outline" size={24} tone="brand" />}
-        />
-        <CardRow
-          label="Private"
-          detail="No account, ads or tracking. Tasks sync only through your own cloud, and the planner never uploads your calendar."
-          leading={<Glyph name="lock-closed-outline" size={24} tone="brand" />}
-        />
-      </Card>
+      <Point
+        icon="sunny-outline"
+        title="Your whole day in one list"
+        text="Today and the coming week, in the order you'll do them. No endless backlog."
+      />
+      <Point
+        icon="calendar-outline"
+        title="Beside your calendar"
+        text={`Allow access to see your ${hasReminders ? "events and reminders" : "events"} among your tasks. Tasks work without it.`}
+      />
+      <Point
+        icon="lock-closed-outline"
+        title="Yours alone"
+        text="No account, ads or tracking. Tasks sync only through your own cloud, and your calendar is never uploaded."
+      />
       <CalendarAccessButtons />
       <View style={styles.foot}>
         <Label kind="small" tone="softInk" style={styles.centred}>
@@ -46,8 +60,21 @@ export function WelcomeScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  lead: { paddingHorizontal: space.tight },
-  foot: { marginTop: "auto", gap: space.cozy },
-  centred: { textAlign: "center" },
-});
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    point: { flexDirection: "row", gap: space.cozy, paddingHorizontal: space.tight },
+    badge: {
+      width: TOUCH,
+      height: TOUCH,
+      alignItems: "center",
+      justifyContent: "center",
+      borderWidth: 1,
+      borderColor: palette.line,
+      borderRadius: corner.card,
+      backgroundColor: palette.card,
+    },
+    words: { flex: 1, gap: space.hair },
+    foot: { marginTop: "auto", gap: space.cozy },
+    centred: { textAlign: "center" },
+  }),
+);
