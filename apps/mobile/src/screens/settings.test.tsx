@@ -1,9 +1,19 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
+import { shareAsync } from "expo-sharing";
 import { Alert } from "react-native";
 import Toast from "react-native-simple-toast";
 
-import { launchApp, press, restartApp, settle, startApp } from "@test/app";
+import * as localAnalytics from "@/lib/analytics/local-analytics";
+import { DAY_MS } from "@/lib/clock/dates";
+import { launchApp, NOW, press, restartApp, setAppState, settle, startApp } from "@test/app";
+import { backupText, plainTask } from "@test/backups";
 import { disk } from "@test/native/sqlite-module";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const STARTERS = ["Self", "Work", "Spouse", "Kids", "Friends", "Household", "Financial", "Hobbies"];
 
@@ -112,5 +122,134 @@ describe("tags", () => {
     }
     await restartApp({ url: "/tags" });
     expect(screen.getByText(/^No tags/)).toBeOnTheScreen();
+  });
+});
+
+/** Picks a time in the system's picker, which on iOS then waits for Done. */
+async function pickTime(label, time) {
+  await press(label);
+  const moment = new Date(`2027-01-06T${time}:00Z`);
+  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, moment));
+  if (screen.queryByRole("button", { name: "Done" })) await press("Done");
+}
+
+async function addTask(title, time = undefined) {
+  await press("Add task");
+  fireEvent.changeText(screen.getByLabelText("Title"), title);
+  if (time) await pickTime("Time", time);
+  await press("Save");
+}
+
+describe("day parts", () => {
+  const today = () => within(screen.getByTestId("view-today"));
+
+  test("Acceptance check 4: moving Midday to 14:00 puts a 13:30 task under Morning", async () => {
+    await launchApp();
+    await addTask("Dentist", "13:30");
+    expect(today().getByTestId("section-header")).toHaveTextContent("Midday");
+    await press("Settings");
+    await pickTime("Midday starts", "14:00");
+    await press("Save");
+    await press("Back");
+    expect(today().getByTestId("section-header")).toHaveTextContent("Morning");
+    await restartApp();
+    expect(today().getByTestId("section-header")).toHaveTextContent("Morning");
+  });
+
+  test("Acceptance check 5: an Evening that starts before Midday, or with it, disables Save", async () => {
+    await launchApp();
+    await press("Settings");
+    for (const time of ["11:00", "12:00"]) {
+      await pickTime("Evening starts", time);
+      expect(screen.getByText("Start times must be in order")).toBeOnTheScreen();
+      expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+    }
+    await pickTime("Evening starts", "12:01");
+    expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
+  });
+});
+
+describe("analytics", () => {
+  const created = jest.spyOn(localAnalytics, "createLocalAnalytics");
+  const events = () => created.mock.results.at(-1).value.events;
+
+  async function spendAVisit() {
+    await addTask("Private errand");
+    await press("Private errand", "checkbox");
+    await setAppState("active");
+  }
+
+  test("while it is on, a visit is recorded as counts under one random id", async () => {
+    await launchApp();
+    await spendAVisit();
+    const [{ installId }] = events();
+    expect(events()).toEqual(
+      [
+        ["app_opened", { launch: "cold" }],
+        ["paywall_shown", { reason: "new" }],
+        ["store_request", { action: "trial", outcome: "granted" }],
+        ["tasks_edited", { open: 1, completed: 0, deleted: 0 }],
+        ["tasks_edited", { open: 0, completed: 1, deleted: 0 }],
+        ["app_opened", { launch: "resumed" }],
+      ].map(([name, props]) => ({ installId, name, props })),
+    );
+  });
+
+  test("Acceptance check 11: with analytics off, a visit records nothing and makes no request", async () => {
+    const fetch = jest.spyOn(globalThis, "fetch");
+    await launchApp();
+    await press("Settings");
+    await press("Anonymous analytics", "switch");
+    const recorded = [...events()];
+    await press("Restore purchases");
+    expect(events()).toEqual(recorded);
+
+    await restartApp();
+    await spendAVisit();
+    expect(events()).toEqual([]);
+    expect(fetch).not.toHaveBeenCalled();
+  });
+});
+
+describe("backup", () => {
+  async function importFile(text) {
+    const copy = new File(Paths.cache, "chosen.json");
+    copy.write(text);
+    getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: copy.uri }] });
+    await press("Import backup");
+    expect(copy.exists).toBe(false);
+  }
+
+  async function exportFile() {
+    await press("Export backup");
+    return new File(shareAsync.mock.lastCall[0]).json();
+  }
+
+  test("an import says what came in, and all of it can be exported once the trial has ended", async () => {
+    await launchApp();
+    await press("Settings");
+    await importFile(`\ufeff${backupText([plainTask("a", { title: "Café 🍅" })])}`);
+    expect(screen.getByText("Imported 1 task.")).toBeOnTheScreen();
+    const exported = await exportFile();
+    expect(exported.tasks).toMatchObject([{ title: "Café 🍅" }]);
+
+    await restartApp({ now: new Date(NOW.getTime() + 15 * DAY_MS) });
+    expect(screen.getByRole("heading", { name: "Keep planning" })).toBeOnTheScreen();
+    expect(await exportFile()).toEqual(exported);
+  });
+
+  test("a cancelled, refused or failed import changes nothing", async () => {
+    const text = backupText([plainTask("a")]);
+    await launchApp();
+    await press("Settings");
+    getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+    await press("Import backup");
+    expect(screen.queryByRole("alert")).toBeNull();
+    await importFile(text.slice(0, -5));
+    expect(screen.getByText(/cut short.*Nothing was imported/)).toBeOnTheScreen();
+    disk.refuse = /COMMIT/;
+    await importFile(text);
+    expect(screen.getByText(/free space.*Nothing was imported/)).toBeOnTheScreen();
+    expect((await exportFile()).tasks).toEqual([]);
   });
 });
