@@ -5,6 +5,7 @@ import { shiftDate } from "@/lib/clock/dates";
 import { showMessage } from "@/lib/feedback/message";
 import type { Planner } from "@/lib/planner/open-planner";
 import { createSignal, type Signal } from "@/lib/state/signal";
+import { LATER_DAYS } from "@/lib/tasks/live-window";
 
 import { externalKey, type ExternalItem, type Source, type SourceKind } from "./calendar-model";
 import { createCalendarReader, type Reading } from "./calendar-reader";
@@ -44,8 +45,6 @@ export interface CalendarStore {
   /** Reads now, and again whenever there is a reason, until the returned function is called. */
   start: () => () => void;
 }
-
-const DAYS_AHEAD = 7;
 
 /** Keeps each unchanged item as it was, and the list too, so that nothing is drawn again. */
 function reuseItems(
@@ -98,7 +97,7 @@ export function createCalendarStore(
 
   function refresh(): Promise<void> {
     const { date, zone } = clock.reading.get();
-    const range: DayRange = { first: date, last: shiftDate(date, DAYS_AHEAD), zone };
+    const range: DayRange = { first: date, last: shiftDate(date, LATER_DAYS), zone };
     const forgetTicks = ticks.beforeRead();
     return reader.read(range, preferences.values.get().disabledSourceIds, (read) => {
       reading = read;
