@@ -119,10 +119,10 @@ test("words in a title change nothing until the suggestion is tapped", async () 
 test("in Later, + takes the day picked in the strip", async () => {
   await launchApp();
   await press("Later", "tab");
-  await press("Sunday 10 January, 0 items");
+  await press("Sun 10, 0 items");
   await addTask({ title: "Roast" });
   expect(outline("later")).toEqual(["Sunday 10 January", "Morning", "Roast"]);
-  expect(screen.getByRole("button", { name: "Sunday 10 January, 1 item" })).toBeSelected();
+  expect(screen.getByRole("button", { name: "Sun 10, 1 item" })).toBeSelected();
 });
 
 test("the time picker follows the 24-hour switch, not the locale", async () => {

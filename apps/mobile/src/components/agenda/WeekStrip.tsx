@@ -50,19 +50,20 @@ interface StripDayProps extends Pick<WeekStripProps, "onPick"> {
 function StripDay({ date, count, picked, onPick }: StripDayProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const formats = useFormats();
+  const weekday = useFormats().weekdayAbbreviation(date);
+  const day = Number(date.slice(-2));
   return (
     <Tap
-      aria-label={`${formats.longDate(date)}, ${countOf(count, "item")}`}
+      aria-label={`${weekday} ${day}, ${countOf(count, "item")}`}
       {...pressedState(picked)}
       onPress={() => onPick(date)}
       style={[styles.day, picked && styles.picked]}
     >
       <Label kind="small" tone={picked ? "brand" : "softInk"} maxFontSizeMultiplier={LARGEST_TEXT}>
-        {formats.weekdayAbbreviation(date)}
+        {weekday}
       </Label>
       <Label kind="headline" tone={picked ? "brand" : "ink"} maxFontSizeMultiplier={LARGEST_TEXT}>
-        {Number(date.slice(-2))}
+        {day}
       </Label>
       <View style={styles.dots}>
         {DOT_STEPS.map(

@@ -29,9 +29,9 @@ export function EventCard({ row }: { row: EventRowData }): ReactNode {
       sentence={[
         `Event: ${title}`,
         ...words,
-        source?.name,
-        phase === "running" && "happening now",
+        phase === "running" && "now running",
         phase === "finished" && "finished",
+        source?.name,
       ]}
       icon="calendar-clear-outline"
       iconColor={source?.color}

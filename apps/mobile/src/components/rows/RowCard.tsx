@@ -12,7 +12,7 @@ import { secondaryClickProps } from "./secondary-click";
 
 interface RowCardProps extends PropsWithChildren {
   title: string;
-  /** What a screen reader says: the kind, the title, the time and the state. */
+  /** What a screen reader says: the kind, the visible words in their order, then the state. */
   sentence: readonly (string | false | undefined)[];
   icon: GlyphName;
   iconColor?: string;

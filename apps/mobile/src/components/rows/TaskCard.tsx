@@ -30,8 +30,8 @@ export function TaskCard({ row, actions, onMenu }: TaskCardProps): ReactNode {
       sentence={[
         `Task: ${title}`,
         ...when,
+        ...tags.map(({ name }) => name),
         urgent && "urgent",
-        tags.length > 0 && `tagged ${tags.map(({ name }) => name).join(" and ")}`,
         hasNotes && "has notes",
         hasOtherVersion && "has another version",
         done && "done",

@@ -1,6 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
-/** Keeps focus out of a screen while another lies over it. Phones do that by themselves. */
-export function Covered({ children }: PropsWithChildren): ReactNode {
+export const PAGE_PRESENTATION: "card" | "transparentModal" = "card";
+
+export type CoveredProps = PropsWithChildren<{ routeKey: string }>;
+
+/** Puts a screen out of reach while another lies over it. Phones do that by themselves. */
+export function Covered({ children }: CoveredProps): ReactNode {
   return children;
 }

@@ -2,23 +2,28 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { Covered } from "./Covered";
+import { isSheet } from "@/lib/navigation/sheet-routes";
 
-/** Routes in the `(sheets)` group draw a Sheet over the screen that opened them. */
+import { Covered, PAGE_PRESENTATION } from "./Covered";
+
 export function PlannerStack(): ReactNode {
   const still = useReducedMotion();
   return (
     <Stack
-      screenLayout={({ children }) => <Covered>{children}</Covered>}
+      screenLayout={({ route, children }) => <Covered routeKey={route.key}>{children}</Covered>}
       screenOptions={({ route }) =>
-        route.name.startsWith("(sheets)/")
+        isSheet(route)
           ? {
               headerShown: false,
               presentation: "transparentModal",
               animation: still ? "none" : "fade",
               contentStyle: { backgroundColor: "transparent" },
             }
-          : { headerShown: false, animation: still ? "none" : "default" }
+          : {
+              headerShown: false,
+              presentation: PAGE_PRESENTATION,
+              animation: still ? "none" : "default",
+            }
       }
     />
   );

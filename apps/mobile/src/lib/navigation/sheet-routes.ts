@@ -15,3 +15,8 @@ export function openTask(id: string): void {
 export function openItem(item: ExternalItem): void {
   router.navigate({ pathname: "/item", params: { key: externalKey(item) } });
 }
+
+/** A route in the `(sheets)` group draws a Sheet over the screen that opened it. */
+export function isSheet({ name }: { name: string }): boolean {
+  return name.startsWith("(sheets)/");
+}

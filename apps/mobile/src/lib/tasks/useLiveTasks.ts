@@ -24,8 +24,9 @@ export function useLiveTasks(): { tasks: readonly Task[]; failed: boolean } {
   const pending = useSignal(taskWriter.pending);
 
   // Yesterday's tasks stay up until today's are read, and also if that fails.
-  const [stored, setStored] = useState(data ?? []);
-  if (data && data !== stored) setStored(data);
+  const [lastRead, setLastRead] = useState(data ?? []);
+  if (data && data !== lastRead) setLastRead(data);
+  const stored = data ?? lastRead;
 
   const tasks = pending.length === 0 ? stored : stored.map((task) => withEdits(task, pending));
   return { tasks, failed: isError };
