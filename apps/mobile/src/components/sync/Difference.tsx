@@ -27,7 +27,7 @@ export function Difference({ field, task, version, chosen, onToggle }: Differenc
   const tags = useTags();
   const { name, show } = FIELD_WORDING[field];
   const other = show(version, formats, tags) || "None";
-  const now = `Now: ${show(task, formats, tags) || "none"}`;
+  const now = `Now: ${show(task, formats, tags) || "None"}`;
   const text = (
     <View style={styles.text}>
       <Label kind="smallStrong" tone="softInk">

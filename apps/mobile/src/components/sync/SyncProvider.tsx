@@ -18,7 +18,7 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => records.subscribe((change) => refreshMarks(queries, change)), [records, queries]);
   useEffect(() => {
     // These don't mend by themselves, and few people look into Settings.
-    if (paused) showMessage("Sync is paused. See Settings.");
+    if (paused) showMessage("Sync is paused until you answer in Settings.");
   }, [paused]);
 
   return <SyncContext value={sync}>{children}</SyncContext>;

@@ -58,7 +58,7 @@ export function VersionCard({ heading, other, onRestored }: VersionCardProps): R
       <CardRow
         label={heading}
         detail={explain(other)}
-        leading={<Glyph name="git-branch-outline" tone="brand" />}
+        leading={<Glyph name="git-compare-outline" tone="brand" />}
       />
       {task &&
         differences.map((field) => {

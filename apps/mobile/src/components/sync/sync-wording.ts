@@ -132,9 +132,10 @@ export function describeProblems(status: SyncStatus, cloud: Cloud): string[] {
       `${countOf(damagedFiles, "sync file")} can't be read in full. The rest syncs, and nothing is deleted.`,
     tooLarge > 0 && `${countOf(tooLarge, "imported item")} can't sync, being over 4 MB.`,
   ];
-  return [describeFailure(status, cloud), ...(isLinked(status) ? inFolder : [])].flatMap(
-    (text) => text || [],
-  );
+  return [
+    describeFailure(status, cloud),
+    ...(isLinked(status) && !status.newPlace ? inFolder : []),
+  ].flatMap((text) => text || []);
 }
 
 export function describeNewPlace({ kind }: Cloud, { label }: SyncPlace): string {

@@ -51,6 +51,10 @@ const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
 ];
 
 export async function migrate(database: Database): Promise<void> {
+  // A browser pays for each page that it reads or writes. The page size takes only on a new file.
+  await database.read((sql) =>
+    sql.execAsync("PRAGMA page_size = 32768; PRAGMA cache_size = -32000"),
+  );
   const [row] = await database.read((sql) =>
     sql.getAllAsync<{ user_version: number }>("PRAGMA user_version", []),
   );

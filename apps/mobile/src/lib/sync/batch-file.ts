@@ -37,9 +37,9 @@ export function batchName(uuid: string): string {
   return `planner-${uuid.replaceAll("-", "")}.json`;
 }
 
-/** A picked folder may also hold the user's own files, which are never opened. */
+/** A drive may add to a name when it copies a file. The user's own files are never opened. */
 export function isBatchName(name: string): boolean {
-  return /^planner-[0-9a-f]{32}.*\.json$/.test(name);
+  return /planner-[0-9a-f]{32}.*\.json$/.test(name);
 }
 
 export function recordCount({ tasks, tags }: Record<keyof RecordSet, readonly unknown[]>): number {

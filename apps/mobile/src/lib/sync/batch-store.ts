@@ -10,8 +10,14 @@ import {
   MOST_BYTES,
   packBatches,
   recordCount,
+  type Batch,
 } from "./batch-file";
-import { CloudError, type CloudFile, type CloudFolder } from "./clouds/cloud-folder";
+import {
+  CloudError,
+  type CloudFile,
+  type CloudFolder,
+  type CloudProblem,
+} from "./clouds/cloud-folder";
 import { filesToCompact, filesToRemove } from "./compaction";
 import {
   forgetFile,
@@ -34,6 +40,10 @@ export interface FolderReport {
   hasNewerFormat: boolean;
 }
 
+function hasProblem(error: unknown, ...problems: CloudProblem[]): boolean {
+  return error instanceof CloudError && problems.includes(error.problem);
+}
+
 /** Keeps records in a folder of files that never change. docs/sync.md explains the rules. */
 export function createBatchStore(
   records: RecordStore,
@@ -47,33 +57,32 @@ export function createBatchStore(
     return records.write("sync", ({ sql }) => writeNote(sql, file));
   }
 
-  /** Undefined if the trouble lies with this file alone, so that it can't hold up the others. */
-  async function download(file: CloudFile): Promise<string | undefined> {
-    if (file.bytes === 0 || file.bytes > MOST_BYTES) return undefined;
+  /** Trouble that lies with this file alone is returned, so that it can't hold up the others. */
+  async function download(file: CloudFile): Promise<ReturnType<typeof decodeBatch> | "absent"> {
+    // A picked folder lists a file before its text is there.
+    if (file.bytes === 0) return "absent";
+    if (file.bytes > MOST_BYTES) return "unreadable";
     try {
-      return await folder.read(file);
+      return decodeBatch(await folder.read(file));
     } catch (error) {
-      const problem = error instanceof CloudError && error.problem;
+      if (hasProblem(error, "not-found")) return "absent";
+      if (!hasProblem(error, "unreachable", "refused")) throw error;
       // Listing again tells a file that won't download from a cloud that is out of reach.
-      if (problem === "unreachable" || problem === "refused") await folder.list();
-      else if (problem !== "not-found") throw error;
-      return undefined;
+      await folder.list();
+      return "unreadable";
     }
   }
 
-  async function mergeFile(file: CloudFile): Promise<{ note?: NotedFile; tasks: Task[] }> {
-    const batch = decodeBatch((await download(file)) ?? "");
-    if (batch === "unreadable") return { tasks: [] };
+  async function mergeFile(file: CloudFile, batch: Batch | "newer-format"): Promise<Task[]> {
     const begun = await beginNote(records, file);
     if (batch === "newer-format") {
-      return { note: await saveNote({ ...begun, state: batch }), tasks: [] };
+      listed.push(await saveNote({ ...begun, state: batch }));
+      return [];
     }
     const { tasks, whole } = await takeIn(records, begun, batch);
     const content = { replaces: batch.replaces, records: recordCount(batch) };
-    return {
-      note: await saveNote({ ...begun, ...content, state: whole ? "whole" : "flawed" }),
-      tasks,
-    };
+    listed.push(await saveNote({ ...begun, ...content, state: whole ? "whole" : "flawed" }));
+    return tasks;
   }
 
   async function pull(): Promise<Task[]> {
@@ -91,17 +100,18 @@ export function createBatchStore(
       .filter(({ handle }) => !merged.has(handle))
       .sort((a, b) => a.bytes - b.bytes);
     const arrived: Task[][] = [];
-    for (const file of fresh) {
-      report({ download: { done: arrived.length, total: fresh.length } });
-      const { note, tasks } = await mergeFile(file);
-      if (note) listed.push(note);
-      arrived.push(tasks);
+    let unreadable = 0;
+    for (const [done, file] of fresh.entries()) {
+      report({ download: { done, total: fresh.length } });
+      const batch = await download(file);
+      if (batch === "unreadable") unreadable += 1;
+      else if (batch !== "absent") arrived.push(await mergeFile(file, batch));
     }
     for (const file of noted) if (!intact(file)) await forgetFile(records, file);
 
     report({
       download: undefined,
-      damagedFiles: files.length - listed.filter(({ state }) => state !== "flawed").length,
+      damagedFiles: unreadable + listed.filter(({ state }) => state === "flawed").length,
       hasNewerFormat: listed.some(({ state }) => state === "newer-format"),
     });
     return arrived.flat();
@@ -144,8 +154,13 @@ export function createBatchStore(
       // Seen under a clock that ran ahead, a file would never come of age.
       for (const file of listed) if (file.seenAt > now) await saveNote({ ...file, seenAt: now });
       for (const file of filesToRemove(listed, folder.confirmsUploads, now)) {
-        await folder.remove(file);
-        await forgetFile(records, file);
+        try {
+          await folder.remove(file);
+          await forgetFile(records, file);
+        } catch (error) {
+          // A file that is locked must not hold up the rest.
+          if (!hasProblem(error, "refused")) throw error;
+        }
       }
       await compact();
     },
