@@ -81,6 +81,20 @@ test("Acceptance check 8: ticking a reminder completes it in the system store", 
   await expect(page.getByText("Your day is clear")).toBeVisible();
 });
 
+test("Acceptance check 9: switching a calendar off removes its event from Today", async ({
+  page,
+}) => {
+  await openWith(page, [REVIEW, PARCEL]);
+  await expectOutline(page, "Today", ["Midday", "Review", "Parcel"]);
+  await openSources(page);
+  await page.getByRole("switch", { name: "Office" }).click();
+  await button(page, "Back").click();
+  await button(page, "Back").click();
+  await expectOutline(page, "Today", ["Midday", "Parcel"]);
+  await page.reload();
+  await expectOutline(page, "Today", ["Midday", "Parcel"]);
+});
+
 test("Acceptance check 12: with access refused, Today shows tasks only and Sources offers access", async ({
   page,
 }) => {

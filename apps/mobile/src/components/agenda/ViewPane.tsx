@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -46,7 +47,8 @@ interface ViewPaneProps {
 
 /** To-do, Today or Later: a whole screen on a phone, a column on a tablet. */
 export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): ReactNode {
-  const { rows, entries, groupBy, loading, notice } = useAgenda(view, inSight);
+  const inFront = useIsFocused();
+  const { rows, entries, groupBy, loading, notice } = useAgenda(view, inSight && inFront);
   const today = useToday();
   const [dayParts] = usePreference("dayParts");
   const still = useReducedMotion();

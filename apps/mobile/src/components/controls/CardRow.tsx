@@ -48,8 +48,7 @@ export function CardRow({
   );
   return onPress ? (
     <Tap
-      aria-label={label}
-      accessibilityHint={detail}
+      aria-label={detail ? `${label}, ${detail}` : label}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

@@ -36,7 +36,7 @@ export function TextField({ label, error, style, ...rest }: TextFieldProps): Rea
 const useStyles = themed((palette) =>
   StyleSheet.create({
     field: { paddingHorizontal: 14, paddingVertical: space.hair },
-    withError: { paddingBottom: space.cozy },
+    withError: { gap: space.snug, paddingBottom: space.cozy },
     input: {
       minHeight: TOUCH,
       paddingHorizontal: 0,

@@ -109,7 +109,7 @@ const useStyles = themed((palette) =>
       padding: space.cozy,
       paddingBottom: space.snug,
     },
-    side: { flexGrow: 1, minWidth: 76 },
+    side: { flexGrow: 1, minWidth: 84 },
     start: { alignItems: "flex-start" },
     end: { alignItems: "flex-end" },
     title: { flexShrink: 1, textAlign: "center" },

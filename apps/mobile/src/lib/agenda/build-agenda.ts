@@ -1,22 +1,24 @@
 import { compareText } from "@/lib/text/text";
 
 import type { Agenda, AgendaInput, RowData, ViewName } from "./agenda-model";
-import { externalRows } from "./external-rows";
 import { groupByTag, groupByTime } from "./grouping";
-import { taskRows } from "./task-rows";
-import { weekOf, type Week } from "./view-week";
+import { createRowPlacer, type RowPlacer } from "./row-placer";
 
-function rowsOf(view: ViewName, { tasks, items, sources }: AgendaInput, week: Week): RowData[] {
-  return [...taskRows(view, tasks, week), ...externalRows(view, items, sources, week)].sort(
-    (a, b) => compareText(a.order, b.order),
-  );
+function byOrder(a: RowData, b: RowData): number {
+  return compareText(a.order, b.order);
 }
 
 /** What one view shows. The result doesn't depend on the order of the tasks or the items. */
-export function buildAgenda(view: ViewName, input: AgendaInput): Agenda {
-  const week = weekOf(input);
-  const rows = rowsOf(view, input, week);
+export function buildAgenda(
+  view: ViewName,
+  input: AgendaInput,
+  place: RowPlacer = createRowPlacer(),
+): Agenda {
+  const { week, rows: all } = place(input);
+  const rows = all.filter((row) => row.view === view).sort(byOrder);
   if (input.groupBy === "tag") return { rows, entries: groupByTag(rows, input.tags) };
-  const comingRows = view === "today" ? rowsOf("later", input, week) : view === "later" ? rows : [];
-  return { rows, entries: groupByTime(view, rows, comingRows, week) };
+  const nightRows = all
+    .filter((row) => row.night && row.view === "later" && !row.done)
+    .sort(byOrder);
+  return { rows, entries: groupByTime(view, rows, nightRows, week) };
 }

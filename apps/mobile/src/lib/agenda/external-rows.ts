@@ -1,68 +1,64 @@
 import { externalKey, type ExternalItem, type Source } from "@/lib/calendar/calendar-model";
-import { daysFrom, type PlainDate, type PlainTime } from "@/lib/clock/dates";
+import { daysFrom, type PlainDate } from "@/lib/clock/dates";
 import { wallClockAt } from "@/lib/clock/zones";
 
-import type { EventRowData, ReminderRowData, RowData, ViewName } from "./agenda-model";
+import type { EventRowData, ReminderRowData, RowData } from "./agenda-model";
 import { position } from "./row-order";
-import { belongsIn, type Week } from "./view-week";
+import { viewsOf, type Week } from "./view-week";
 
 /** An all-day date parses as midnight UTC, and read back in UTC it never shifts. */
 function zoneOf(item: ExternalItem, week: Week): string {
   return item.allDay ? "UTC" : week.zone;
 }
 
-function eventRows(
-  view: ViewName,
-  item: ExternalItem,
-  source: Source | undefined,
-  week: Week,
-): EventRowData[] {
+function dayNumberOn(date: PlainDate, firstDate: PlainDate): number {
+  return date === firstDate ? 1 : daysFrom(firstDate, date) + 1;
+}
+
+function eventRows(item: ExternalItem, source: Source | undefined, week: Week): EventRowData[] {
   const startsAt = Date.parse(item.start ?? "");
   if (Number.isNaN(startsAt)) return [];
   const endsAt = Math.max(startsAt, Date.parse(item.end ?? "") || startsAt);
   const zone = zoneOf(item, week);
   const start = wallClockAt(startsAt, zone);
-  const viewDates = view === "today" ? [week.today] : week.laterDates;
   // The end is exclusive, but an event of no length is on the day that it starts.
   const lastDate = wallClockAt(Math.max(startsAt, endsAt - 1), zone).date;
-  const dates = viewDates.filter((date) => date >= start.date && date <= lastDate);
-  if (dates.length === 0) return [];
-
   const span = item.allDay ? undefined : { startsAt, endsAt, end: wallClockAt(endsAt, zone) };
-  const dayNumberOf = (date: PlainDate): number =>
-    date === start.date ? 1 : daysFrom(start.date, date) + 1;
   const { title } = item;
-  return dates.map((date) => {
-    const key = `${externalKey(item)}:${date}`;
-    const time = span && date === start.date ? start.time : undefined;
-    const { dayPart, night, order } = position(
-      { kind: "event", view, date, time, tieBreak: title, key },
-      week.dayParts,
-    );
-    return {
-      type: "row",
-      kind: "event",
-      key,
-      view,
-      title,
-      date,
-      time,
-      dayPart,
-      night,
-      order,
-      done: false,
-      overdue: false,
-      item,
-      source,
-      span,
-      dayNumber: dayNumberOf(date),
-      dayCount: dayNumberOf(lastDate),
-    };
-  });
+
+  return week.dates
+    .filter((date) => date >= start.date && date <= lastDate)
+    .map((date) => {
+      const view = date === week.today ? "today" : "later";
+      const key = `${externalKey(item)}:${date}`;
+      const time = span && date === start.date ? start.time : undefined;
+      const { dayPart, night, order } = position(
+        { kind: "event", view, date, time, tieBreak: title, key },
+        week.dayParts,
+      );
+      return {
+        type: "row",
+        kind: "event",
+        key,
+        view,
+        title,
+        date,
+        time,
+        dayPart,
+        night,
+        order,
+        done: false,
+        overdue: false,
+        item,
+        source,
+        span,
+        dayNumber: dayNumberOn(date, start.date),
+        dayCount: dayNumberOn(lastDate, start.date),
+      };
+    });
 }
 
 function reminderRows(
-  view: ViewName,
   item: ExternalItem,
   source: Source | undefined,
   week: Week,
@@ -70,18 +66,17 @@ function reminderRows(
   const dueAt = Date.parse(item.due ?? "");
   if (Number.isNaN(dueAt)) return [];
   const due = wallClockAt(dueAt, zoneOf(item, week));
-  if (!belongsIn(view, due, week)) return [];
-
   const { title, completed: done } = item;
   const { date } = due;
   const key = externalKey(item);
-  const time: PlainTime | undefined = item.allDay ? undefined : due.time;
-  const { dayPart, night, order } = position(
-    { kind: "reminder", view, date, time, tieBreak: title, key },
-    week.dayParts,
-  );
-  return [
-    {
+  const time = item.allDay ? undefined : due.time;
+
+  return viewsOf(due, week).map((view) => {
+    const { dayPart, night, order } = position(
+      { kind: "reminder", view, date, time, tieBreak: title, key },
+      week.dayParts,
+    );
+    return {
       type: "row",
       kind: "reminder",
       key,
@@ -96,25 +91,15 @@ function reminderRows(
       overdue: !done && date < week.today,
       item,
       source,
-    },
-  ];
+    };
+  });
 }
 
-/** An item whose date won't parse has no row. */
+/** The item's rows in every view. One whose date won't parse has none. */
 export function externalRows(
-  view: ViewName,
-  items: readonly ExternalItem[],
-  sources: readonly Source[],
+  item: ExternalItem,
+  source: Source | undefined,
   week: Week,
 ): RowData[] {
-  if (view === "todo") return [];
-  const sourcesById = new Map(sources.map((source) => [source.id, source]));
-  return items.flatMap<RowData>((item) =>
-    (item.kind === "event" ? eventRows : reminderRows)(
-      view,
-      item,
-      sourcesById.get(item.sourceId),
-      week,
-    ),
-  );
+  return item.kind === "event" ? eventRows(item, source, week) : reminderRows(item, source, week);
 }

@@ -15,8 +15,8 @@ function afterMidnightNotes(
   nightRows: readonly RowData[],
 ): Map<PlainDate | undefined, AfterMidnightNote> {
   const notes = new Map<PlainDate | undefined, AfterMidnightNote>();
-  for (const { date, time, title, night, done } of nightRows) {
-    if (!night || done || !time) continue;
+  for (const { date, time, title } of nightRows) {
+    if (!time) continue;
     const note = notes.get(date);
     if (note) note.others += 1;
     else
@@ -31,18 +31,18 @@ function afterMidnightNotes(
   return notes;
 }
 
-/** `comingRows` are Later's, which say what follows each evening. */
+/** `nightRows` are those of Later that are still to do, which the evenings point to. */
 export function groupByTime(
   view: ViewName,
   rows: readonly RowData[],
-  comingRows: readonly RowData[],
+  nightRows: readonly RowData[],
   week: Week,
 ): AgendaEntry[] {
   const entries: AgendaEntry[] = [];
-  const notes = afterMidnightNotes(comingRows);
+  const notes = afterMidnightNotes(nightRows);
 
   function endDay(date: PlainDate): void {
-    const note = notes.get(week.laterDates[week.laterDates.indexOf(date) + 1] ?? "");
+    const note = notes.get(week.dates[week.dates.indexOf(date) + 1] ?? "");
     if (note) entries.push(note);
   }
 

@@ -4,10 +4,10 @@ import { DAY_PART_NAMES } from "@/lib/preferences/day-parts";
 import { LATER_DAYS } from "@/lib/tasks/live-window";
 import type { TaskFields } from "@/lib/tasks/task-model";
 
-import { VIEW_TITLES, VIEWS, type AgendaDay } from "./agenda-model";
+import { VIEW_TITLES, type AgendaDay } from "./agenda-model";
 import { dayPartOf } from "./row-order";
 import { dateInWords } from "./row-words";
-import { belongsIn, weekOf } from "./view-week";
+import { viewsOf, weekOf } from "./view-week";
 
 export interface Landing {
   /** False for a task dated beyond the week. */
@@ -21,10 +21,7 @@ export function landingOf(
   day: AgendaDay,
   formats: Formats,
 ): Landing {
-  const week = weekOf(day);
-  const views = VIEWS.filter((view) => belongsIn(view, task, week)).map(
-    (view) => VIEW_TITLES[view],
-  );
+  const views = viewsOf(task, weekOf(day)).map((view) => VIEW_TITLES[view]);
   const say = (date: PlainDate): string => dateInWords(date, { today: day.today, formats });
   if (views.length === 0 && task.date) {
     return {

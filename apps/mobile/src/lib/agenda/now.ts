@@ -39,15 +39,14 @@ export function nowLineIndex(
 
 /** Undefined when nothing that is still to do is timed later today. */
 export function minutesUntilNext(rows: readonly RowData[], now: Now): number | undefined {
-  let next = Infinity;
-  for (const row of rows) {
-    const time = timeToday(row, now.date);
-    if (!time || row.done) continue;
-    const startsAt =
-      (row.kind === "event" && row.span?.startsAt) || instantAt(now.date, time, now.zone);
-    if (startsAt > now.minute) next = Math.min(next, startsAt);
-  }
-  return next === Infinity ? undefined : Math.ceil((next - now.minute) / MINUTE_MS);
+  // Rows come in time order, except that the night's stand in the evening.
+  const ahead = rows.filter((row) => !row.done && (timeToday(row, now.date) ?? "") > now.time);
+  const next = ahead.find(({ night }) => night) ?? ahead[0];
+  if (!next?.time) return undefined;
+  const startsAt =
+    (next.kind === "event" && next.span?.startsAt) || instantAt(now.date, next.time, now.zone);
+  // In the hour that the clocks repeat, a later time of day can already have passed once.
+  return Math.max(1, Math.ceil((startsAt - now.minute) / MINUTE_MS));
 }
 
 export type EventPhase = "ahead" | "running" | "finished";

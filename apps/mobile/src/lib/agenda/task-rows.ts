@@ -2,7 +2,7 @@ import type { Task } from "@/lib/tasks/task-model";
 
 import type { TaskRowData, ViewName } from "./agenda-model";
 import { position } from "./row-order";
-import { belongsIn, type Week } from "./view-week";
+import { viewsOf, type Week } from "./view-week";
 
 export function taskRow(view: ViewName, task: Task, week: Week): TaskRowData {
   const { id, title, date, time, urgent, tagIds } = task;
@@ -41,8 +41,6 @@ function isCurrent({ deleted, versionOf, completedAt }: Task, week: Week): boole
   );
 }
 
-export function taskRows(view: ViewName, tasks: readonly Task[], week: Week): TaskRowData[] {
-  return tasks
-    .filter((task) => belongsIn(view, task, week) && isCurrent(task, week))
-    .map((task) => taskRow(view, task, week));
+export function taskRows(task: Task, week: Week): TaskRowData[] {
+  return isCurrent(task, week) ? viewsOf(task, week).map((view) => taskRow(view, task, week)) : [];
 }

@@ -7,6 +7,7 @@ import { useLiveTasks } from "@/lib/tasks/useLiveTasks";
 
 import type { Agenda, AgendaEntry, AgendaInput, ViewName } from "./agenda-model";
 import { buildAgenda } from "./build-agenda";
+import { createRowPlacer } from "./row-placer";
 import { createEntryKeeper } from "./stable-entries";
 import { useAgendaDay } from "./useAgendaDay";
 
@@ -17,9 +18,12 @@ export interface LiveAgenda extends Agenda {
   notice?: string;
 }
 
+/** Only a cache, which the three views share. */
+const placeRows = createRowPlacer();
+
 function useBuiltAgenda(view: ViewName, input: AgendaInput): Agenda {
   const [keep] = useState(createEntryKeeper<AgendaEntry>);
-  const { rows, entries } = buildAgenda(view, input);
+  const { rows, entries } = buildAgenda(view, input, placeRows);
   return { rows, entries: keep(entries) };
 }
 

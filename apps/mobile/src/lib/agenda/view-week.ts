@@ -6,9 +6,9 @@ import type { AgendaDay, ViewName } from "./agenda-model";
 
 /** What is worked out once, so that placing an item takes only comparisons. */
 export interface Week extends AgendaDay {
-  tomorrow: PlainDate;
+  /** Today, then the days of Later. */
+  dates: PlainDate[];
   lastDate: PlainDate;
-  laterDates: PlainDate[];
   /** Today as ISO instants. The end is exclusive. */
   todayStart: string;
   todayEnd: string;
@@ -19,29 +19,27 @@ export function laterDatesAfter(today: PlainDate): PlainDate[] {
 }
 
 export function weekOf({ today, zone, dayParts }: AgendaDay): Week {
-  const tomorrow = shiftDate(today, 1);
   const startOf = (date: PlainDate): string =>
     new Date(instantAt(date, "00:00", zone)).toISOString();
   return {
     today,
     zone,
     dayParts,
-    tomorrow,
     lastDate: shiftDate(today, LATER_DAYS),
-    laterDates: laterDatesAfter(today),
+    dates: [today, ...laterDatesAfter(today)],
     todayStart: startOf(today),
-    todayEnd: startOf(tomorrow),
+    todayEnd: startOf(shiftDate(today, 1)),
   };
 }
 
 /** The three rules are independent: an urgent task can be in two views. */
-export function belongsIn(
-  view: ViewName,
-  item: { date?: PlainDate; urgent?: boolean },
+export function viewsOf(
+  { date, urgent }: { date?: PlainDate; urgent?: boolean },
   week: Week,
-): boolean {
-  const { date, urgent = false } = item;
-  if (view === "todo") return date === undefined;
-  if (view === "today") return urgent || (date !== undefined && date <= week.today);
-  return date !== undefined && date > week.today && date <= week.lastDate;
+): ViewName[] {
+  const views: ViewName[] = [];
+  if (date === undefined) views.push("todo");
+  if (urgent || (date !== undefined && date <= week.today)) views.push("today");
+  if (date !== undefined && date > week.today && date <= week.lastDate) views.push("later");
+  return views;
 }

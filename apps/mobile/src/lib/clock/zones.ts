@@ -1,4 +1,4 @@
-import { DAY_MS, type PlainDate, type PlainTime } from "./dates";
+import { DAY_MS, MINUTE_MS, type PlainDate, type PlainTime } from "./dates";
 
 export interface WallClock {
   date: PlainDate;
@@ -59,9 +59,20 @@ function offsetAt(instant: number, zone: string): number {
   return offset === offsetAtDayStart(rules, day + 1) ? offset : measureOffset(rules, instant);
 }
 
+const datesByDay = new Map<number, PlainDate>();
+
+function twoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+/** Runs for every event, and a Date for each would be most of the time that takes. */
 export function wallClockAt(instant: number, zone: string): WallClock {
-  const text = new Date(instant + offsetAt(instant, zone)).toISOString();
-  return { date: text.slice(0, -14), time: text.slice(-13, -8) };
+  const wall = instant + offsetAt(instant, zone);
+  const day = Math.floor(wall / DAY_MS);
+  const minutes = Math.floor((wall - day * DAY_MS) / MINUTE_MS);
+  let date = datesByDay.get(day);
+  if (!date) datesByDay.set(day, (date = new Date(wall).toISOString().slice(0, -14)));
+  return { date, time: `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}` };
 }
 
 /** A time that happens twice gives its first instant. One that is skipped moves past the gap. */

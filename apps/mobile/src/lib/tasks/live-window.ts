@@ -39,14 +39,20 @@ function isLive(task: Task, window: LiveWindow): boolean {
     : task.completedAt >= window.completedFrom && task.completedAt < window.completedBefore;
 }
 
-/** What reading the window again would give after `changed` was written. */
+/** Brings the window up to date after `changed` was written, without reading it again. */
 export function patchLiveTasks(
   tasks: Task[],
   changed: readonly Task[],
   window: LiveWindow,
 ): Task[] {
   const latest = new Map(changed.map((task) => [task.id, task]));
-  const kept = tasks.filter(({ id }) => !latest.has(id));
-  const entering = [...latest.values()].filter((task) => isLive(task, window));
-  return kept.length === tasks.length && entering.length === 0 ? tasks : [...kept, ...entering];
+  const patched = tasks.flatMap((task) => {
+    const next = latest.get(task.id) ?? task;
+    latest.delete(task.id);
+    // A task that was just deleted stays, unseen, so that Undo can draw it at once.
+    return next === task || next.deleted || isLive(next, window) ? next : [];
+  });
+  for (const task of latest.values()) if (isLive(task, window)) patched.push(task);
+  const same = patched.length === tasks.length && patched.every((task, at) => task === tasks[at]);
+  return same ? tasks : patched;
 }

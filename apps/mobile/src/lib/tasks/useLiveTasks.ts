@@ -39,5 +39,6 @@ export function readTask(
 ): Task | undefined {
   const { queryKey } = liveTasksQuery(records, clock.reading.get().date);
   const task = queries.getQueryData<Task[]>(queryKey)?.find((each) => each.id === id);
-  return task && withEdits(task, taskWriter.pending.get());
+  const shown = task && withEdits(task, taskWriter.pending.get());
+  return shown?.deleted ? undefined : shown;
 }
