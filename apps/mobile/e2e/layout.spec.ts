@@ -85,6 +85,37 @@ test("text at 200% is never clipped", async ({ page }) => {
   await checkEachViewAndTheEditor(page);
 });
 
+for (const { width, height } of [SIZES[2], SIZES[5]]) {
+  test(`${width}×${height} keeps every control clear of the notch and the home bar`, async ({
+    page,
+    context,
+  }) => {
+    const insets = { top: 24, bottom: 21, left: 59, right: 59 };
+    await (
+      await context.newCDPSession(page)
+    ).send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.setViewportSize({ width, height });
+    await openPlanner(page);
+    async function expectClear(controls) {
+      for (const control of await controls.all()) {
+        const box = await control.boundingBox();
+        const margins = {
+          top: box.y,
+          bottom: height - box.y - box.height,
+          left: box.x,
+          right: width - box.x - box.width,
+        };
+        for (const edge in insets) expect(margins[edge]).toBeGreaterThanOrEqual(insets[edge]);
+      }
+    }
+    await expectClear(
+      page.getByRole("button").or(page.getByRole("tab")).or(page.getByRole("heading")),
+    );
+    await button(page, "Add task").first().click();
+    await expectClear(button(page, "Cancel").or(button(page, "Save")).or(field(page, "Title")));
+  });
+}
+
 test("a draft and its focus survive every resize, and a tablet centres the editor", async ({
   page,
 }) => {

@@ -3,7 +3,7 @@ import { Alert } from "react-native";
 import Toast from "react-native-simple-toast";
 
 import { addTask, outline, storedTasks, storeTasks, type } from "@test/agenda";
-import { launchApp, press, resizeWindow, restartApp, settle } from "@test/app";
+import { launchApp, press, resizeWindow, restartApp, setAppState, settle } from "@test/app";
 import { device } from "@test/native/device";
 import { disk } from "@test/native/sqlite-module";
 import { task } from "@test/records";
@@ -114,6 +114,23 @@ test("words in a title change nothing until the suggestion is tapped", async () 
     { title: "Dentist friday 3pm #kids", date, tagIds: [] },
     { title: "Dentist", date: "2027-01-08", time: "15:00", tagIds: ["starter-kids"] },
   ]);
+});
+
+test("a time alone is suggested on the day that the task already has", async () => {
+  await openNewTask();
+  await press("Tomorrow");
+  type("Title", "Dentist 3pm");
+  expect(await screen.findByRole("button", { name: "Use Thu 7 Jan · 15:00" })).toBeOnTheScreen();
+});
+
+test("a trial that ends waits for an open draft to be saved", async () => {
+  await openNewTask();
+  type("Title", "Just in time");
+  jest.setSystemTime(new Date("2027-02-01T09:00:00Z"));
+  await setAppState("active");
+  await press("Save");
+  expect(storedTasks()).toMatchObject([{ title: "Just in time" }]);
+  expect(await screen.findByRole("button", { name: "Restore" })).toBeOnTheScreen();
 });
 
 test("in Later, + takes the day picked in the strip", async () => {

@@ -31,7 +31,7 @@ import { WeekStrip } from "./WeekStrip";
 const EMPTY_WORDS: Record<ViewName, { title: string; advice: string }> = {
   todo: {
     title: "Nothing without a date",
-    advice: "Tap + to note something for no day in particular.",
+    advice: "Tap + to note something down.",
   },
   today: { title: "Your day is clear", advice: "Tap + to plan something for today." },
   later: { title: "Nothing planned this week", advice: "Pick a day and tap + to plan ahead." },
@@ -87,6 +87,9 @@ export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): 
 
   const total = rows.filter(({ kind }) => kind !== "event").length;
   const done = rows.filter((row) => row.done).length;
+  const empty = rows.length === 0 && !loading && !notice && (
+    <EmptyState icon={VIEW_ICONS[view].outline} {...EMPTY_WORDS[view]} />
+  );
 
   return (
     <View testID={`view-${view}`} style={styles.fill}>
@@ -116,10 +119,10 @@ export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): 
             />
           </RowsOfToday>
         </RowProvider>
-        {rows.length === 0 && !loading && !notice && (
-          <EmptyState icon={VIEW_ICONS[view].outline} {...EMPTY_WORDS[view]} />
-        )}
+        {toolbar !== "none" && empty}
       </View>
+      {/* Centred on the whole column, so that it lines up with its neighbours. */}
+      {toolbar === "none" && empty}
       <AddButton hint={`Adds to ${VIEW_TITLES[view]}`} onPress={add} />
     </View>
   );

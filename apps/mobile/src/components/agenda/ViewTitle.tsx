@@ -28,8 +28,8 @@ export function ViewTitle({ view, openCount, toolbar }: ViewTitleProps): ReactNo
     </Label>
   );
   const subtitle = (
-    <Label tone="softInk" style={styles.fill}>
-      {view === "todo" && `${openCount} without a date`}
+    <Label tone="softInk" style={styles.subtitle}>
+      {view === "todo" && (openCount > 0 ? `${openCount} without a date` : "For any day")}
       {view === "today" && formats.longDate(today)}
       {view === "later" &&
         [1, LATER_DAYS].map((days) => formats.dayAndShortMonth(shiftDate(today, days))).join(" – ")}
@@ -71,5 +71,7 @@ const styles = StyleSheet.create({
   upper: { paddingEnd: 6 },
   lower: { paddingEnd: space.cozy },
   alone: { paddingVertical: 6 },
+  // A long date wraps beside the toggle before it pushes the toggle onto a line of its own.
+  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   fill: { flexGrow: 1, flexShrink: 1 },
 });

@@ -41,14 +41,16 @@ export function SourceCard({ kind }: { kind: SourceKind }): ReactNode {
 
   if (access !== undefined && access !== "granted") {
     return (
-      <Card title={title}>
+      <Card
+        title={title}
+        footnote={
+          access === "blocked"
+            ? `Opens system settings, where you can allow your ${contents}.`
+            : `Shows your ${contents} beside your tasks.`
+        }
+      >
         <CardRow
           label="Grant access"
-          detail={
-            access === "blocked"
-              ? `Opens system settings, where you can allow your ${contents}`
-              : `Show your ${contents} beside your tasks`
-          }
           tone="brand"
           leading={<Glyph name={icon} tone="brand" />}
           leadsOn

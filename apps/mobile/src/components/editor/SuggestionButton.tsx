@@ -9,17 +9,25 @@ import { useClock } from "@/lib/clock/useClock";
 import { DAY_PART_NAMES } from "@/lib/preferences/day-parts";
 import { tagsAmong } from "@/lib/tags/tag-model";
 import { useTags } from "@/lib/tags/useTags";
+import { dateSchema } from "@/lib/tasks/task-model";
 
 interface SuggestionButtonProps {
   title: string;
+  planned: string;
   onUse: (suggestion: CaptureSuggestion) => void;
 }
 
 /** Offers the date, time and tags that a title names. Nothing changes without the tap. */
-export function SuggestionButton({ title, onUse }: SuggestionButtonProps): ReactNode {
+export function SuggestionButton({ title, planned, onUse }: SuggestionButtonProps): ReactNode {
   const { date: today, time: now, formats } = useClock();
   const tags = useTags();
-  const context = { today, time: now, locale: formats.locale, tags };
+  const context = {
+    today,
+    time: now,
+    planned: dateSchema.safeParse(planned).data,
+    locale: formats.locale,
+    tags,
+  };
   // Reading the title waits until the keystroke has been drawn.
   const suggestion = suggestFromTitle(useDeferredValue(title), context);
   if (!suggestion) return null;

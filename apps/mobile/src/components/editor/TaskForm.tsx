@@ -73,6 +73,7 @@ export function TaskForm({ task, date, children }: TaskFormProps): ReactNode {
           {draft.title !== task?.title && (
             <SuggestionButton
               title={draft.title}
+              planned={draft.date}
               onUse={(suggestion) => {
                 change(suggestionAsDraft(suggestion, draft));
                 titleField.current?.focus();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/controls/Glyph";
 import { Tap } from "@/components/controls/Tap";
 import { themed } from "@/design/theming";
-import { corner } from "@/design/tokens";
+import { corner, space } from "@/design/tokens";
 
 /** The width of whatever stands at a row's start. */
 export const ROW_LEAD_WIDTH = 50;
@@ -42,7 +42,14 @@ export function Checkbox({ label, checked, onToggle }: CheckboxProps): ReactNode
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    target: { width: ROW_LEAD_WIDTH, alignItems: "center", borderRadius: corner.card },
+    // The ring stays beside the first lines of a long title.
+    target: {
+      width: ROW_LEAD_WIDTH,
+      alignItems: "center",
+      justifyContent: "flex-start",
+      paddingTop: space.roomy,
+      borderRadius: corner.card,
+    },
     ring: {
       width: 26,
       height: 26,

@@ -12,6 +12,7 @@ export interface When {
 interface Now {
   today: PlainDate;
   time: PlainTime;
+  planned?: PlainDate;
 }
 
 type MeaningOf<Kind> = Extract<Meaning, { kind: Kind }>;
@@ -78,6 +79,7 @@ export function resolveWhen(meanings: Meaning[], now: Now, title: string): When 
   } else if (weekday) {
     date = nextWeekday(weekday, now, time);
   } else if (time) {
+    if (now.planned && now.planned > now.today) return { date: now.planned, time };
     return { date: time > now.time ? now.today : shiftDate(now.today, 1), time };
   }
 

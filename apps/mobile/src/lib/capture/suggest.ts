@@ -18,6 +18,8 @@ export interface CaptureSuggestion {
 export interface CaptureContext {
   today: PlainDate;
   time: PlainTime;
+  /** The date that the task already has. A time alone goes on it, if it is still ahead. */
+  planned?: PlainDate;
   locale: string;
   tags: readonly ShownTag[];
 }

@@ -2,6 +2,7 @@ import { createContext, use } from "react";
 
 import { useFormats, useZone } from "@/lib/clock/useClock";
 import { wallClockAt } from "@/lib/clock/zones";
+import { usePlanner } from "@/lib/planner/usePlanner";
 import { usePreference } from "@/lib/preferences/usePreference";
 import { useSignal, useSignalPart } from "@/lib/state/useSignal";
 
@@ -22,8 +23,10 @@ export type Stage = "welcome" | "paywall" | "planner";
 export function useStage(): Stage {
   const [onboardingDone] = usePreference("onboardingDone");
   const unlocked = useSignalPart(useEntitlementKeeper().standing, ({ unlocked }) => unlocked);
+  // A plan that ends mid-edit must not take the draft with it.
+  const held = useSignalPart(usePlanner().drafting, (drafting) => drafting && !unlocked);
   if (!onboardingDone) return "welcome";
-  return unlocked ? "planner" : "paywall";
+  return unlocked || held ? "planner" : "paywall";
 }
 
 const PLAN_NAMES = {

@@ -1,8 +1,9 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
 import { ask } from "@/lib/feedback/question";
+import { usePlanner } from "@/lib/planner/usePlanner";
 
 import { goBack } from "./go-back";
 import { useUnloadGuard } from "./useUnloadGuard";
@@ -12,6 +13,12 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
   useUnloadGuard(unsaved);
+
+  const { drafting } = usePlanner();
+  useEffect(() => {
+    drafting.set(unsaved);
+    return () => drafting.set(false);
+  }, [drafting, unsaved]);
 
   usePreventRemove(unsaved, async ({ data }) => {
     const leave =

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 
 import { createDeviceClock, type DeviceClock } from "@/lib/clock/device-clock";
 import { openPreferences, type PreferenceStore } from "@/lib/preferences/preference-store";
+import { createSignal, type Signal } from "@/lib/state/signal";
 import { connect } from "@/lib/storage/connection";
 import { openDatabase } from "@/lib/storage/database";
 import { createRecordStore, type RecordStore } from "@/lib/storage/record-store";
@@ -17,6 +18,8 @@ export interface Planner {
   records: RecordStore;
   taskWriter: TaskWriter;
   undoOffers: UndoOffers;
+  /** True while an editor holds changes that aren't saved. */
+  drafting: Signal<boolean>;
   preferences: PreferenceStore;
   clock: DeviceClock;
   queries: QueryClient;
@@ -46,5 +49,13 @@ export async function openPlanner(): Promise<Planner> {
   ]);
   records.subscribe((change) => applyRecordChange(queries, change));
 
-  return { records, taskWriter, undoOffers: createUndoOffers(), preferences, clock, queries };
+  return {
+    records,
+    taskWriter,
+    undoOffers: createUndoOffers(),
+    drafting: createSignal(false),
+    preferences,
+    clock,
+    queries,
+  };
 }

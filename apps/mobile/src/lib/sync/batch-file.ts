@@ -1,6 +1,5 @@
 import * as z from "zod/mini";
 
-import { storableRecord } from "@/lib/storage/stamp";
 import { tagSchema, type Tag } from "@/lib/tags/tag-model";
 import { taskSchema, type Task } from "@/lib/tasks/task-model";
 
@@ -31,7 +30,6 @@ const batchSchema = z.looseObject({
   tasks: recordsSchema,
   tags: recordsSchema,
 });
-const storableTagSchema = tagSchema.check(storableRecord);
 
 export function batchName(uuid: string): string {
   return `planner-${uuid.replaceAll("-", "")}.json`;
@@ -77,7 +75,7 @@ export function validTasks(records: unknown[]): Task[] {
 }
 
 export function validTags(records: unknown[]): Tag[] {
-  return records.flatMap((record) => storableTagSchema.safeParse(record).data ?? []);
+  return records.flatMap((record) => tagSchema.safeParse(record).data ?? []);
 }
 
 /** Records `start` up to `end`, counting tags first. */

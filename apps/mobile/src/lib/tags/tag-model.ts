@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { syncedRecordShape, type Stamp } from "@/lib/storage/stamp";
+import { storableRecord, syncedRecordShape, type Stamp } from "@/lib/storage/stamp";
 import { compareText, countCharacters } from "@/lib/text/text";
 
 export const TAG_NAME_LIMIT = 30;
@@ -30,12 +30,14 @@ export const tagNameSchema = z.string().check(
 );
 
 /** Checks a tag that comes from outside. Unknown fields pass through. */
-export const tagSchema: z.ZodMiniType<Tag> = z.looseObject({
-  ...syncedRecordShape,
-  name: tagNameSchema,
-  color: z.string().check(z.regex(/^#([0-9a-f]{3}){1,2}$/i, "Not a hex colour")),
-  sortIndex: z.int(),
-});
+export const tagSchema: z.ZodMiniType<Tag> = z
+  .looseObject({
+    ...syncedRecordShape,
+    name: tagNameSchema,
+    color: z.string().check(z.regex(/^#([0-9a-f]{3}){1,2}$/i, "Not a hex colour")),
+    sortIndex: z.int(),
+  })
+  .check(storableRecord);
 
 /** Names with the same key are the same name. */
 export function tagNameKey(name: string): string {
