@@ -3,6 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import {
   addTask,
   button,
+  checkbox,
   expect,
   expectOutline,
   field,
@@ -18,7 +19,6 @@ import {
 } from "./support/sync-folder";
 
 const SYNC_OFF = "Sync off — tasks stay on this device";
-const checkbox = (page, name) => page.getByRole("checkbox", { name, exact: true });
 
 async function openWithFolder(page, options = {}) {
   await openPlanner(page, options);

@@ -4,6 +4,7 @@ import { BUSY_OPTIONS, BUSY_TASKS, numberedTasks } from "./support/busy-week";
 import {
   addTask,
   button,
+  checkbox,
   expect,
   expectOutline,
   field,
@@ -17,7 +18,6 @@ import {
 import { openWithTasks } from "./support/seed";
 
 const date = "2027-01-06";
-const checkbox = (page, name) => page.getByRole("checkbox", { name, exact: true });
 
 async function swipe(page, title, distance) {
   const { x, y, width, height } = await row(page, title).boundingBox();

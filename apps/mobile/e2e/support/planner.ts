@@ -38,6 +38,10 @@ export function button(page, name) {
   return page.getByRole("button", { name, exact: true });
 }
 
+export function checkbox(page, name) {
+  return page.getByRole("checkbox", { name, exact: true });
+}
+
 export function field(page, name) {
   return page.getByLabel(name, { exact: true }).and(page.locator("input, textarea"));
 }
@@ -78,7 +82,7 @@ export async function addTask(page, { title, notes, date, time, tags = [], urgen
   if (notes !== undefined) await field(page, "Notes").fill(notes);
   if (date !== undefined) await field(page, "Date").fill(date);
   if (time !== undefined) await field(page, "Time").fill(time);
-  for (const tag of tags) await page.getByRole("checkbox", { name: tag, exact: true }).click();
+  for (const tag of tags) await checkbox(page, tag).click();
   if (urgent) await page.getByRole("switch", { name: "Urgent" }).click();
   await button(page, "Save").click();
   await expect(field(page, "Title")).toBeHidden();

@@ -2,7 +2,7 @@ import { createContext, use, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, type View, type ViewProps, type ViewStyle } from "react-native";
 import Animated, { type CSSStyle } from "react-native-reanimated";
 
-import { ARRIVE_CURVE, ARRIVE_MS, DEPART_MS } from "@/design/motion";
+import { ARRIVE_CURVE, ARRIVE_MS, DEPART_MS } from "@/design/timing";
 
 import type { ListEntry } from "./list-entries";
 import type { ListChange } from "./list-motion";

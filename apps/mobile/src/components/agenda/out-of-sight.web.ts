@@ -6,4 +6,6 @@ export const OUT_OF_SIGHT = {
   top: 0,
   bottom: 0,
   visibility: "hidden",
+  // Spares it the restyling each time that a sheet opens or closes.
+  contentVisibility: "hidden",
 } as typeof Native.OUT_OF_SIGHT;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { ARRIVE_MS } from "@/design/motion";
+import { ARRIVE_MS } from "@/design/timing";
 
 import type { ListEntry } from "./list-entries";
 import { describeChange, firstDifference, type ListChange } from "./list-motion";

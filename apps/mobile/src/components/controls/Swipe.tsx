@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { ARRIVE_MS, SETTLE } from "@/design/motion";
+import { ARRIVE_MS, SETTLE } from "@/design/timing";
 import { createSignal } from "@/lib/state/signal";
 
 import { SWIPE_ACTION_WIDTH, SwipeActions, type SwipeAction } from "./SwipeActions";

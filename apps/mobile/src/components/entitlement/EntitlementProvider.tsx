@@ -5,7 +5,7 @@ import {
   openEntitlementKeeper,
   type EntitlementKeeper,
 } from "@/lib/entitlement/entitlement-keeper";
-import { createLocalStore } from "@/lib/entitlement/local-store";
+import { createLocalEntitlements } from "@/lib/entitlement/local-entitlements";
 import { EntitlementContext } from "@/lib/entitlement/useEntitlement";
 import { usePlanner } from "@/lib/planner/usePlanner";
 
@@ -15,7 +15,7 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactNode 
   const [keeper, setKeeper] = useState<EntitlementKeeper>();
 
   useEffect(() => {
-    void openEntitlementKeeper(createLocalStore(records.now), records.now).then(setKeeper);
+    void openEntitlementKeeper(createLocalEntitlements(records.now), records.now).then(setKeeper);
   }, [records]);
 
   useEffect(() => {

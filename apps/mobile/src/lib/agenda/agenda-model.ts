@@ -29,7 +29,7 @@ export interface AgendaInput extends AgendaDay {
   groupBy: "time" | "tag";
 }
 
-interface RowBase {
+export interface RowBase {
   type: "row";
   /** Unique within one list. */
   key: string;
@@ -44,8 +44,9 @@ interface RowBase {
   night: boolean;
   done: boolean;
   overdue: boolean;
-  /** Rows sort by this as text, the same way on every device. */
-  order: string;
+  /** Rows sort by rank, then by tieBreak, then by key. */
+  rank: number;
+  tieBreak: string;
 }
 
 export interface TaskRowData extends RowBase {
@@ -65,7 +66,6 @@ export interface ReminderRowData extends RowBase {
 /** One day of an event. */
 export interface EventRowData extends RowBase {
   kind: "event";
-  date: PlainDate;
   item: ExternalItem;
   source?: Source;
   dayNumber: number;

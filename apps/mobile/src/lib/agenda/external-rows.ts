@@ -3,7 +3,7 @@ import { daysFrom, type PlainDate } from "@/lib/clock/dates";
 import { wallClockAt } from "@/lib/clock/zones";
 
 import type { EventRowData, ReminderRowData, RowData } from "./agenda-model";
-import { position } from "./row-order";
+import { placeRow } from "./row-order";
 import { viewsOf, type Week } from "./view-week";
 
 /** An all-day date parses as midnight UTC, and read back in UTC it never shifts. */
@@ -24,6 +24,7 @@ function eventRows(item: ExternalItem, source: Source | undefined, week: Week): 
   // The end is exclusive, but an event of no length is on the day that it starts.
   const lastDate = wallClockAt(Math.max(startsAt, endsAt - 1), zone).date;
   const span = item.allDay ? undefined : { startsAt, endsAt, end: wallClockAt(endsAt, zone) };
+  const dayCount = dayNumberOn(lastDate, start.date);
   const { title } = item;
 
   return week.dates
@@ -32,29 +33,13 @@ function eventRows(item: ExternalItem, source: Source | undefined, week: Week): 
       const view = date === week.today ? "today" : "later";
       const key = `${externalKey(item)}:${date}`;
       const time = span && date === start.date ? start.time : undefined;
-      const { dayPart, night, order } = position(
-        { kind: "event", view, date, time, tieBreak: title, key },
-        week.dayParts,
+      const row = placeRow(
+        "event",
+        { key, view, title, date, time, done: false, tieBreak: title },
+        week,
       );
-      return {
-        type: "row",
-        kind: "event",
-        key,
-        view,
-        title,
-        date,
-        time,
-        dayPart,
-        night,
-        order,
-        done: false,
-        overdue: false,
-        item,
-        source,
-        span,
-        dayNumber: dayNumberOn(date, start.date),
-        dayCount: dayNumberOn(lastDate, start.date),
-      };
+      const dayNumber = dayNumberOn(date, start.date);
+      return Object.assign(row, { item, source, span, dayNumber, dayCount });
     });
 }
 
@@ -72,26 +57,8 @@ function reminderRows(
   const time = item.allDay ? undefined : due.time;
 
   return viewsOf(due, week).map((view) => {
-    const { dayPart, night, order } = position(
-      { kind: "reminder", view, date, time, tieBreak: title, key },
-      week.dayParts,
-    );
-    return {
-      type: "row",
-      kind: "reminder",
-      key,
-      view,
-      title,
-      date,
-      time,
-      dayPart,
-      night,
-      order,
-      done,
-      overdue: !done && date < week.today,
-      item,
-      source,
-    };
+    const row = placeRow("reminder", { key, view, title, date, time, done, tieBreak: title }, week);
+    return Object.assign(row, { item, source });
   });
 }
 

@@ -1,36 +1,15 @@
 import type { Task } from "@/lib/tasks/task-model";
 
 import type { TaskRowData, ViewName } from "./agenda-model";
-import { position } from "./row-order";
+import { placeRow } from "./row-order";
 import { viewsOf, type Week } from "./view-week";
 
 export function taskRow(view: ViewName, task: Task, week: Week): TaskRowData {
-  const { id, title, date, time, urgent, tagIds } = task;
-  const key = `task:${id}`;
+  const { id, title, date, time, dayPart, urgent, tagIds, createdAt } = task;
   const done = task.completedAt !== undefined;
-  const { dayPart, night, order } = position(
-    { kind: "task", view, date, time, dayPart: task.dayPart, tieBreak: task.createdAt, key },
-    week.dayParts,
-  );
-  const overdue = !done && date !== undefined && date < week.today;
-  return {
-    type: "row",
-    kind: "task",
-    key,
-    view,
-    taskId: id,
-    title,
-    date,
-    time,
-    dayPart,
-    night,
-    order,
-    done,
-    overdue,
-    urgent,
-    hasNotes: Boolean(task.notes),
-    tagIds,
-  };
+  const facts = { key: `task:${id}`, view, title, date, time, dayPart, done, tieBreak: createdAt };
+  const own = { taskId: id, urgent, hasNotes: Boolean(task.notes), tagIds };
+  return Object.assign(placeRow("task", facts, week), own);
 }
 
 /** A completed task stays where it was until the local date changes. */

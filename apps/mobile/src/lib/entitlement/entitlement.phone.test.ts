@@ -1,12 +1,12 @@
 import { DAY_MS } from "@/lib/clock/dates";
 
 import { openEntitlementKeeper, STORE_WAIT_MS } from "./entitlement-keeper";
-import { createLocalStore } from "./local-store";
+import { createLocalEntitlements } from "./local-entitlements";
 
 const START = Date.parse("2027-01-06T09:00:00Z");
 let time;
 const now = () => time;
-const store = createLocalStore(now);
+const store = createLocalEntitlements(now);
 const silentStore = { ...store, current: () => new Promise(() => undefined) };
 
 async function begin(take) {

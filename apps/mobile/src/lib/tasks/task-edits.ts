@@ -46,7 +46,7 @@ function overwritesUnseen(current: Task, saved: Task, basedOn: Task, tags: Tag[]
 }
 
 /** Writes each edit onto the record as it is now, inside the caller's transaction. */
-export async function writeTaskEdits(
+async function writeTaskEdits(
   { sql, putTasks }: RecordWriter,
   edits: readonly TaskEdit[],
 ): Promise<void> {

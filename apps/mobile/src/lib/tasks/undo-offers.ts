@@ -2,7 +2,7 @@ import { createSignal, type Signal } from "@/lib/state/signal";
 
 import type { TaskEditRequest } from "./task-writer";
 
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
 
 export interface UndoOffer {
   /** What happened to the tasks, such as "deleted". */
