@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import { BUSY_OPTIONS, BUSY_TASKS } from "./support/busy-week";
 import { button, expect, field, install, row, showView, test } from "./support/planner";

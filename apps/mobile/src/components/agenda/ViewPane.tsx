@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useRef, useState, type ReactNode } from "react";
+import { useDeferredValue, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -47,7 +47,8 @@ interface ViewPaneProps {
 
 /** To-do, Today or Later: a whole screen on a phone, a column on a tablet. */
 export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): ReactNode {
-  const inFront = useIsFocused();
+  // Deferred, so that a sheet closes first and what it changed is drawn in the frame after.
+  const inFront = useDeferredValue(useIsFocused());
   const { rows, entries, groupBy, loading, notice } = useAgenda(view, inSight && inFront);
   const today = useToday();
   const [dayParts] = usePreference("dayParts");
