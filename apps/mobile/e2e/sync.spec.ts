@@ -120,7 +120,9 @@ test("two profiles share every kind of change, and a concurrent edit can be rest
   }
 
   await test.step("restoring the notes that lost to the tick", async () => {
-    for (const name of ["Settings", "Other versions"]) await button(home, name).click();
+    await button(home, "Settings").click();
+    await expectAccessible(home);
+    await button(home, "Other versions, 1 task changed in two places at once").click();
     await expect(home.getByText("Bring the forms")).toBeVisible();
     await expectAccessible(home);
     for (const name of ["Back", "Back"]) await button(home, name).click();
