@@ -13,6 +13,8 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: `http://127.0.0.1:${port}`,
+    // A click that can never land says why, instead of using up the whole test's time.
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/London",

@@ -5,6 +5,7 @@ import {
   button,
   expect,
   expectOutline,
+  goBack,
   openPlanner,
   row,
   showView,
@@ -88,8 +89,7 @@ test("Acceptance check 9: switching a calendar off removes its event from Today"
   await expectOutline(page, "Today", ["Midday", "Review", "Parcel"]);
   await openSources(page);
   await page.getByRole("switch", { name: "Office" }).click();
-  await button(page, "Back").click();
-  await button(page, "Back").click();
+  for (const path of ["/settings", "/"]) await goBack(page, path);
   await expectOutline(page, "Today", ["Midday", "Parcel"]);
   await page.reload();
   await expectOutline(page, "Today", ["Midday", "Parcel"]);

@@ -2,7 +2,17 @@ import fc from "fast-check";
 
 import { shiftDate } from "@/lib/clock/dates";
 
-import { addTask, button, expect, field, openPlanner, row, test, view } from "./support/planner";
+import {
+  addTask,
+  button,
+  expect,
+  field,
+  openPlanner,
+  row,
+  saveTask,
+  test,
+  view,
+} from "./support/planner";
 
 const STEPS = 60;
 const TAGS = ["Work", "Kids"];
@@ -105,8 +115,7 @@ function stepsFor(page, model, pick) {
     Object.assign(task, { title: `${task.title}+`, date: someDate() });
     await field(page, "Title").fill(task.title);
     await field(page, "Date").fill(task.date);
-    await button(page, "Save").click();
-    await expect(field(page, "Title")).toBeHidden();
+    await saveTask(page);
   });
   const move = onTask((task, taskRow) =>
     fromMenu(task, taskRow, async () => {

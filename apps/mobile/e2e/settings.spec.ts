@@ -9,6 +9,7 @@ import {
   expect,
   expectOutline,
   field,
+  goBack,
   NOW,
   openPlanner,
   row,
@@ -31,7 +32,7 @@ test("Acceptance check 4: moving Midday to 14:00 puts a 13:30 task under Morning
   await field(page, "Midday starts").fill("14:00");
   await button(page, "Save").click();
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
-  await button(page, "Back").click();
+  await goBack(page);
   await expectOutline(page, "Today", ["Morning", "Dentist"]);
   await page.reload();
   await expectOutline(page, "Today", ["Morning", "Dentist"]);
@@ -68,7 +69,7 @@ test("Acceptance check 11: with analytics off, a whole visit asks only for the a
   await expect(analytics).not.toBeChecked();
   await downloadBackup(page);
   await button(page, "Restore purchases").click();
-  await button(page, "Back").click();
+  await goBack(page);
   await addTask(page, { title: "Private errand", tags: ["Work"] });
   await page.getByRole("checkbox", { name: "Private errand" }).click();
   await showView(page, "Later");
@@ -97,7 +98,7 @@ test("a backup with a bad record is refused whole, and a good one saved by an ed
   const text = readFileSync("test/fixtures/v1/backup.json", "utf8");
   await chooseBackup(page, `\ufeff${text.replaceAll("\n", "\r\n")}`);
   await expect(page.getByText("Imported 4 tasks and 2 tags.")).toBeVisible();
-  await button(page, "Back").click();
+  await goBack(page);
   await expect(row(page, "Review the budget")).toContainText("Clinic");
 });
 

@@ -5,10 +5,13 @@ import {
   button,
   checkbox,
   expect,
+  expectBackAt,
   expectOutline,
   field,
+  goBack,
   openPlanner,
   row,
+  saveTask,
   test,
 } from "./support/planner";
 import {
@@ -40,22 +43,22 @@ async function carryFiles(from, to) {
 async function editTask(page, title, fields) {
   await row(page, title).getByTestId("row-title").click();
   for (const [name, text] of Object.entries(fields)) await field(page, name).fill(text);
-  await button(page, "Save").click();
-  await expect(field(page, "Title")).toBeHidden();
+  await saveTask(page);
 }
 
 async function deleteTask(page, title) {
   await row(page, title).getByTestId("row-title").click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete", exact: true }).click();
   await expect(row(page, title)).toBeHidden();
+  await expectBackAt(page);
 }
 
 async function renameTag(page, from, to) {
   for (const name of ["Settings", "Tags", from]) await button(page, name).click();
   await field(page, "Name").fill(to);
   await button(page, "Save").click();
-  await expect(field(page, "Name")).toBeHidden();
-  for (const name of ["Back", "Back"]) await button(page, name).click();
+  await expectBackAt(page, "/tags");
+  for (const path of ["/settings", "/"]) await goBack(page, path);
 }
 
 /** Adds, edits, ticks and deletes a task, and renames a tag. */
@@ -125,12 +128,13 @@ test("two profiles share every kind of change, and a concurrent edit can be rest
     await button(home, "Other versions, 1 task changed in two places at once").click();
     await expect(home.getByText("Bring the forms")).toBeVisible();
     await expectAccessible(home);
-    for (const name of ["Back", "Back"]) await button(home, name).click();
+    for (const path of ["/settings", "/"]) await goBack(home, path);
 
     await row(office, "Dentist").getByTestId("row-title").click();
     await button(office, "Restore").click();
     await expect(field(office, "Notes")).toHaveValue("Bring the forms");
     await button(office, "Cancel").click();
+    await expectBackAt(office);
     await carryFiles(office, home);
     await expect(checkbox(home, "Dentist")).toBeChecked();
     await expect(home.getByRole("button", { name: /has another version/ })).toHaveCount(0);

@@ -8,6 +8,7 @@ import {
   expect,
   expectOutline,
   field,
+  goBack,
   openPlanner,
   outline,
   row,
@@ -149,7 +150,7 @@ test("the list keeps its place through Settings, another tab and a rotation", as
   await expect(place).toBeInViewport();
   await button(page, "Settings").click();
   await expect(place).toBeHidden();
-  await button(page, "Back").click();
+  await goBack(page);
   await expect(place).toBeInViewport();
   await showView(page, "Later");
   await showView(page, "Today");

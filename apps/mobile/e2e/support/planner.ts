@@ -75,6 +75,22 @@ export async function expectOutline(page, name, expected) {
   await expect.poll(() => outline(page, name)).toEqual(expected);
 }
 
+/** The address follows a closed screen a moment later. A reload before then would reopen it. */
+export async function expectBackAt(page, path = "/") {
+  await expect(page).toHaveURL((url) => url.pathname === path);
+}
+
+export async function goBack(page, path = "/") {
+  await button(page, "Back").click();
+  await expectBackAt(page, path);
+}
+
+export async function saveTask(page) {
+  await button(page, "Save").click();
+  await expect(field(page, "Title")).toBeHidden();
+  await expectBackAt(page);
+}
+
 /** Adds a task through the editor of the view in front. `date: ""` clears the prefilled date. */
 export async function addTask(page, { title, notes, date, time, tags = [], urgent = false }) {
   await button(page, "Add task").first().click();
@@ -84,6 +100,5 @@ export async function addTask(page, { title, notes, date, time, tags = [], urgen
   if (time !== undefined) await field(page, "Time").fill(time);
   for (const tag of tags) await checkbox(page, tag).click();
   if (urgent) await page.getByRole("switch", { name: "Urgent" }).click();
-  await button(page, "Save").click();
-  await expect(field(page, "Title")).toBeHidden();
+  await saveTask(page);
 }

@@ -1,4 +1,4 @@
-import { button, expect } from "./planner";
+import { button, expect, goBack } from "./planner";
 
 /** No test can operate the browser's folder dialog, so it answers with a private directory. */
 export function answerFolderDialog(page, name = "Planner") {
@@ -36,5 +36,5 @@ export async function syncFromSettings(page, name = "Sync now") {
   await button(page, name).click();
   await expect(page.getByText(/^Last synced .* No changes waiting$/)).toBeVisible();
   await expect(page.getByRole("progressbar", { name: "Syncing" })).toBeHidden();
-  await button(page, "Back").click();
+  await goBack(page);
 }
