@@ -224,6 +224,17 @@ describe("backup", () => {
     expect(await exportFile()).toEqual(exported);
   });
 
+  test("an export says so when it is too large to be imported", async () => {
+    await launchApp();
+    await press("Settings");
+    await exportFile();
+    expect(screen.queryByRole("alert")).toBeNull();
+    const size = jest.spyOn(File.prototype, "size", "get").mockReturnValue(50 * 2 ** 20 + 1);
+    await press("Export backup");
+    size.mockRestore();
+    expect(screen.getByText(/complete, but over the 50 MB/)).toBeOnTheScreen();
+  });
+
   test("a cancelled, refused or failed import changes nothing", async () => {
     const text = backupText([plainTask("a")]);
     await launchApp();

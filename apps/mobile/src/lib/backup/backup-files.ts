@@ -20,12 +20,12 @@ export async function withChosenFile<T>(
   }
 }
 
-/** Hands a JSON file to the user, who chooses where it goes. */
+/** Hands a JSON file to the user, who chooses where it goes. Resolves to its size in bytes. */
 export async function handOverFile(
   name: string,
   pieces: readonly string[],
   pace: Pace,
-): Promise<void> {
+): Promise<number> {
   // The receiving app may read the file after the sheet has closed, so it stays until the next one.
   const folder = new Directory(Paths.cache, "backup");
   if (folder.exists) folder.delete();
@@ -37,4 +37,5 @@ export async function handOverFile(
     await pace();
   }
   await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+  return file.size;
 }

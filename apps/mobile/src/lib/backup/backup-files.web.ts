@@ -19,9 +19,11 @@ export const handOverFile: typeof Native.handOverFile = async (name, pieces, pac
     encoded.push(new Blob([piece]));
     await pace();
   }
+  const file = new Blob(encoded, { type: "application/json" });
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob(encoded, { type: "application/json" }));
+  link.href = URL.createObjectURL(file);
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
+  return file.size;
 };

@@ -3,6 +3,7 @@ import type { Task } from "@/lib/tasks/task-model";
 
 export const BACKUP_FORMAT = 1;
 export const BACKUP_LIMIT_MB = 50;
+export const BACKUP_LIMIT_BYTES = BACKUP_LIMIT_MB * 2 ** 20;
 
 /** The records of a backup, tombstones included. */
 export interface Backup {

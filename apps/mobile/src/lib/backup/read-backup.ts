@@ -6,6 +6,7 @@ import { DAY_PARTS, NOTES_LIMIT, taskSchema, TITLE_LIMIT } from "@/lib/tasks/tas
 
 import {
   BACKUP_FORMAT,
+  BACKUP_LIMIT_BYTES,
   BACKUP_LIMIT_MB,
   BackupRefusal,
   type Backup,
@@ -120,7 +121,7 @@ async function checkRecords<T extends { id: string }>(
 
 /** Checks a whole file. Rejects with a BackupRefusal that names the first thing wrong. */
 export async function readBackup(file: ChosenFile, pace: Pace): Promise<Backup> {
-  if (file.size > BACKUP_LIMIT_MB * 2 ** 20) {
+  if (file.size > BACKUP_LIMIT_BYTES) {
     throw new BackupRefusal(
       `This file is too large: a backup can't be over ${BACKUP_LIMIT_MB} MB.`,
     );

@@ -5,7 +5,7 @@ import { showMessage } from "@/lib/feedback/message";
 import { usePlanner } from "@/lib/planner/usePlanner";
 
 import { handOverFile, withChosenFile } from "./backup-files";
-import { BackupRefusal } from "./backup-format";
+import { BACKUP_LIMIT_BYTES, BACKUP_LIMIT_MB, BackupRefusal } from "./backup-format";
 import { describeImport, importBackup } from "./import-backup";
 import { createPacer } from "./pacer";
 import { readBackup } from "./read-backup";
@@ -20,6 +20,11 @@ interface BackupControls {
   exportAll: () => void;
   importFile: () => void;
 }
+
+const TOO_LARGE_TO_IMPORT = {
+  text: `This backup is complete, but over the ${BACKUP_LIMIT_MB} MB that Import takes. To bring your tasks to another device, use sync.`,
+  problem: true,
+};
 
 function describeFailure(action: BackupAction, error: unknown): string {
   if (action === "export")
@@ -60,7 +65,7 @@ export function useBackup(): BackupControls {
     writeBackup(records)
       .then((pieces) => handOverFile(name, pieces, createPacer()))
       // Neither a share sheet nor a download says whether the file was kept, so nor do we.
-      .then(() => end("export", undefined))
+      .then((size) => end("export", size > BACKUP_LIMIT_BYTES ? TOO_LARGE_TO_IMPORT : undefined))
       .catch((error: unknown) => fail("export", error));
   }
 
