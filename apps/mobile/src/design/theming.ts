@@ -1,6 +1,7 @@
 import { createContext, use } from "react";
+import type { ViewStyle } from "react-native";
 
-import { DARK, LIGHT, type Palette } from "./tokens";
+import { corner, DARK, LIGHT, type Palette } from "./tokens";
 
 export const PaletteContext = createContext<Palette>(LIGHT);
 
@@ -13,5 +14,15 @@ export function themed<Styles>(build: (palette: Palette) => Styles): () => Style
   const sheets = { light: build(LIGHT), dark: build(DARK) };
   return function useThemedStyles() {
     return sheets[usePalette().scheme];
+  };
+}
+
+/** The bordered surface that rows and groups of settings sit on. */
+export function cardSurface(palette: Palette): ViewStyle {
+  return {
+    borderWidth: 1,
+    borderColor: palette.line,
+    borderRadius: corner.card,
+    backgroundColor: palette.card,
   };
 }

@@ -6,8 +6,8 @@ import { Button } from "@/components/controls/Button";
 import { Glyph, type GlyphName } from "@/components/controls/Glyph";
 import { Label } from "@/components/controls/Label";
 import { Page } from "@/components/shell/Page";
-import { themed } from "@/design/theming";
-import { corner, space, TOUCH } from "@/design/tokens";
+import { cardSurface, themed } from "@/design/theming";
+import { space, TOUCH } from "@/design/tokens";
 import { useCalendarSetup } from "@/lib/calendar/useCalendarWeek";
 import { usePreference } from "@/lib/preferences/usePreference";
 
@@ -68,10 +68,7 @@ const useStyles = themed((palette) =>
       height: TOUCH,
       alignItems: "center",
       justifyContent: "center",
-      borderWidth: 1,
-      borderColor: palette.line,
-      borderRadius: corner.card,
-      backgroundColor: palette.card,
+      ...cardSurface(palette),
     },
     words: { flex: 1, gap: space.hair },
     foot: { marginTop: "auto", gap: space.cozy },

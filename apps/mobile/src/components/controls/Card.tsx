@@ -1,8 +1,8 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { themed } from "@/design/theming";
-import { corner, space } from "@/design/tokens";
+import { cardSurface, themed } from "@/design/theming";
+import { space } from "@/design/tokens";
 
 import { Label } from "./Label";
 
@@ -42,12 +42,7 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     group: { gap: space.snug },
     aside: { paddingHorizontal: space.tight },
-    card: {
-      backgroundColor: palette.card,
-      borderColor: palette.line,
-      borderWidth: 1,
-      borderRadius: corner.card,
-    },
+    card: cardSurface(palette),
     divider: { height: 1, marginStart: 14, backgroundColor: palette.line },
   }),
 );

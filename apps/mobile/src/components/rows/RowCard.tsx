@@ -5,7 +5,7 @@ import { Glyph, type GlyphName } from "@/components/controls/Glyph";
 import { Label, type Tone } from "@/components/controls/Label";
 import type { SwipeAction } from "@/components/controls/SwipeActions";
 import { Tap } from "@/components/controls/Tap";
-import { themed } from "@/design/theming";
+import { cardSurface, themed } from "@/design/theming";
 import { corner, space } from "@/design/tokens";
 
 import { secondaryClickProps } from "./secondary-click";
@@ -97,13 +97,7 @@ export function RowCard(props: RowCardProps): ReactNode {
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    card: {
-      flexDirection: "row",
-      borderWidth: 1,
-      borderColor: palette.line,
-      borderRadius: corner.card,
-      backgroundColor: palette.card,
-    },
+    card: { ...cardSurface(palette), flexDirection: "row" },
     past: { backgroundColor: palette.canvas },
     running: { borderColor: palette.brand },
     body: {

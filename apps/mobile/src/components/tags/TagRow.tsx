@@ -8,7 +8,7 @@ import { Dot } from "@/components/controls/Dot";
 import { Glyph } from "@/components/controls/Glyph";
 import { Swipe } from "@/components/controls/Swipe";
 import { Tap } from "@/components/controls/Tap";
-import { themed } from "@/design/theming";
+import { cardSurface, themed } from "@/design/theming";
 import { corner, space } from "@/design/tokens";
 import type { ShownTag } from "@/lib/tags/tag-model";
 
@@ -68,13 +68,7 @@ export function TagRow({ tag, onMoveUp, onMoveDown, onDelete }: TagRowProps): Re
 const useStyles = themed((palette) =>
   StyleSheet.create({
     spacing: { paddingBottom: space.snug },
-    card: {
-      flexDirection: "row",
-      borderWidth: 1,
-      borderColor: palette.line,
-      borderRadius: corner.card,
-      backgroundColor: palette.card,
-    },
+    card: { ...cardSurface(palette), flexDirection: "row" },
     name: { flex: 1, borderRadius: corner.card },
     // A browser would take a touch on the handle for scrolling.
     handle: { width: 52, alignItems: "center", justifyContent: "center", touchAction: "none" },
