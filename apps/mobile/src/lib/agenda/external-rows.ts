@@ -27,20 +27,22 @@ function eventRows(item: ExternalItem, source: Source | undefined, week: Week): 
   const dayCount = dayNumberOn(lastDate, start.date);
   const { title } = item;
 
-  return week.dates
-    .filter((date) => date >= start.date && date <= lastDate)
-    .map((date) => {
-      const view = date === week.today ? "today" : "later";
-      const key = `${externalKey(item)}:${date}`;
-      const time = span && date === start.date ? start.time : undefined;
-      const row = placeRow(
-        "event",
-        { key, view, title, date, time, done: false, tieBreak: title },
-        week,
-      );
-      const dayNumber = dayNumberOn(date, start.date);
-      return Object.assign(row, { item, source, span, dayNumber, dayCount });
-    });
+  const rows: EventRowData[] = [];
+  for (const date of week.dates) {
+    if (date > lastDate) break;
+    if (date < start.date) continue;
+    const view = date === week.today ? "today" : "later";
+    const key = [externalKey(item), date].join(":");
+    const time = span && date === start.date ? start.time : undefined;
+    const row = placeRow(
+      "event",
+      { key, view, title, date, time, done: false, tieBreak: title },
+      week,
+    );
+    const dayNumber = dayNumberOn(date, start.date);
+    rows.push(Object.assign(row, { item, source, span, dayNumber, dayCount }));
+  }
+  return rows;
 }
 
 function reminderRows(

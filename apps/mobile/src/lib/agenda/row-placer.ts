@@ -1,4 +1,5 @@
-import type { Source } from "@/lib/calendar/calendar-model";
+import type { ExternalItem, Source } from "@/lib/calendar/calendar-model";
+import type { Task } from "@/lib/tasks/task-model";
 
 import type { AgendaInput, RowData } from "./agenda-model";
 import { externalRows } from "./external-rows";
@@ -8,11 +9,45 @@ import { weekOf, type Week } from "./view-week";
 /** Gives the rows of all three views, unsorted. */
 export type RowPlacer = (input: AgendaInput) => { week: Week; rows: RowData[] };
 
+type ListPlacer<Thing> = (things: readonly Thing[]) => RowData[];
+
 interface Memory {
   week: Week;
   sources: readonly Source[];
-  sourcesById: Map<string, Source>;
-  rows: WeakMap<object, RowData[]>;
+  placeTasks: ListPlacer<Task>;
+  placeItems: ListPlacer<ExternalItem>;
+}
+
+/** Places only the things that weren't in the list of its previous call. */
+function createListPlacer<Thing>(rowsOf: (thing: Thing) => RowData[]): ListPlacer<Thing> {
+  let placed: readonly Thing[] | undefined;
+  let rowsByThing = new Map<Thing, RowData[]>();
+  let rows: RowData[] = [];
+  return (things) => {
+    if (things === placed) return rows;
+    const known = rowsByThing;
+    [placed, rowsByThing, rows] = [things, new Map(), []];
+    for (const thing of things) {
+      const own = known.get(thing) ?? rowsOf(thing);
+      rowsByThing.set(thing, own);
+      for (const row of own) rows.push(row);
+    }
+    return rows;
+  };
+}
+
+function createMemory(input: AgendaInput): Memory {
+  const week = weekOf(input);
+  const { sources } = input;
+  const sourcesById = new Map(sources.map((source) => [source.id, source]));
+  return {
+    week,
+    sources,
+    placeTasks: createListPlacer((task) => taskRows(task, week)),
+    placeItems: createListPlacer((item) =>
+      externalRows(item, sourcesById.get(item.sourceId), week),
+    ),
+  };
 }
 
 function holdsFor({ week, sources }: Memory, input: AgendaInput): boolean {
@@ -28,24 +63,8 @@ function holdsFor({ week, sources }: Memory, input: AgendaInput): boolean {
 export function createRowPlacer(): RowPlacer {
   let memory: Memory | undefined;
   return (input) => {
-    if (!memory || !holdsFor(memory, input)) {
-      const { sources } = input;
-      const sourcesById = new Map(sources.map((source) => [source.id, source]));
-      memory = { week: weekOf(input), sources, sourcesById, rows: new WeakMap() };
-    }
-    const { week, sourcesById, rows: known } = memory;
-    const rows: RowData[] = [];
-
-    function place<T extends object>(things: readonly T[], rowsOf: (thing: T) => RowData[]): void {
-      for (const thing of things) {
-        let own = known.get(thing);
-        if (!own) known.set(thing, (own = rowsOf(thing)));
-        for (const row of own) rows.push(row);
-      }
-    }
-
-    place(input.tasks, (task) => taskRows(task, week));
-    place(input.items, (item) => externalRows(item, sourcesById.get(item.sourceId), week));
-    return { week, rows };
+    if (!memory || !holdsFor(memory, input)) memory = createMemory(input);
+    const { week, placeTasks, placeItems } = memory;
+    return { week, rows: placeTasks(input.tasks).concat(placeItems(input.items)) };
   };
 }

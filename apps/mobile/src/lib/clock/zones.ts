@@ -60,10 +60,7 @@ function offsetAt(instant: number, zone: string): number {
 }
 
 const datesByDay = new Map<number, PlainDate>();
-
-function twoDigits(value: number): string {
-  return value < 10 ? `0${value}` : `${value}`;
-}
+const timesByMinute = new Map<number, PlainTime>();
 
 /** Runs for every event, and a Date for each would be most of the time that takes. */
 export function wallClockAt(instant: number, zone: string): WallClock {
@@ -72,7 +69,9 @@ export function wallClockAt(instant: number, zone: string): WallClock {
   const minutes = Math.floor((wall - day * DAY_MS) / MINUTE_MS);
   let date = datesByDay.get(day);
   if (!date) datesByDay.set(day, (date = new Date(wall).toISOString().slice(0, -14)));
-  return { date, time: `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}` };
+  let time = timesByMinute.get(minutes);
+  if (!time) timesByMinute.set(minutes, (time = new Date(wall).toISOString().slice(-13, -8)));
+  return { date, time };
 }
 
 /** A time that happens twice gives its first instant. One that is skipped moves past the gap. */
