@@ -24,6 +24,7 @@ import { DayProgress } from "./DayProgress";
 import { EmptyState } from "./EmptyState";
 import { listEntries, type ListEntry } from "./list-entries";
 import { RowsOfToday } from "./NowLine";
+import { useGradualFill } from "./useGradualFill";
 import { useOpeningScroll } from "./useOpeningScroll";
 import { ViewTitle, type ToolbarPlace } from "./ViewTitle";
 import { WeekStrip } from "./WeekStrip";
@@ -49,7 +50,8 @@ interface ViewPaneProps {
 export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): ReactNode {
   // Deferred, so that a sheet closes first and what it changed is drawn in the frame after.
   const inFront = useDeferredValue(useIsFocused());
-  const { rows, entries, groupBy, loading, notice } = useAgenda(view, inSight && inFront);
+  const watched = inSight && inFront;
+  const { rows, entries, groupBy, loading, notice } = useAgenda(view, watched);
   const today = useToday();
   const [dayParts] = usePreference("dayParts");
   const still = useReducedMotion();
@@ -61,8 +63,8 @@ export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): 
   const nowIndex = useClockPart((now) =>
     showsNow ? nowLineIndex(entries, now, dayParts) : undefined,
   );
-  const shown = listEntries(entries, nowIndex);
-  useOpeningScroll(showsNow && !loading ? list : undefined, shown);
+  const shown = useGradualFill(listEntries(entries, nowIndex), watched);
+  useOpeningScroll(showsNow && watched && !loading ? list : undefined, shown);
 
   const newTaskDate = laterDatesAfter(today).includes(pickedDate)
     ? pickedDate
