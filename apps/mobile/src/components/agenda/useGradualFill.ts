@@ -7,20 +7,20 @@ const ENTRIES_AT_ONCE = 4;
 const SCREENFUL = 32;
 
 /**
- * Mounting a screenful of rows at once would hold up the screen in front, as in a first sync. So a
- * list that isn't `watched` grows by a few entries in each frame.
+ * Mounting a screenful of rows at once would hold up the screen in front, as in a first sync. So an
+ * empty list that isn't `watched` fills by a few entries in each frame. Once it has been whole it
+ * stays whole, or it could lose its place.
  */
 export function useGradualFill(entries: ListEntry[], watched: boolean): ListEntry[] {
-  const [mounted, setMounted] = useState(entries.length);
-  const limit = mounted + ENTRIES_AT_ONCE;
-  const filling = !watched && mounted < SCREENFUL && entries.length > limit;
-  if (!filling && mounted < Math.min(entries.length, SCREENFUL)) setMounted(entries.length);
+  const [limit, setLimit] = useState(ENTRIES_AT_ONCE);
+  const filled = watched || limit >= Math.min(entries.length, SCREENFUL);
+  if (filled && entries.length > ENTRIES_AT_ONCE && limit !== Infinity) setLimit(Infinity);
 
   useEffect(() => {
-    if (!filling) return;
-    const frame = requestAnimationFrame(() => setMounted(limit));
+    if (filled) return;
+    const frame = requestAnimationFrame(() => setLimit(limit + ENTRIES_AT_ONCE));
     return () => cancelAnimationFrame(frame);
-  }, [filling, limit]);
+  }, [filled, limit]);
 
-  return filling ? entries.slice(0, limit) : entries;
+  return filled ? entries : entries.slice(0, limit);
 }
