@@ -29,6 +29,9 @@ async function swipe(page, title, distance) {
 }
 
 async function scrollBy(page, distance) {
+  // A wheel that turns before the list has its length stops short.
+  const room = (divs) => Math.max(...divs.map((div) => div.scrollHeight - div.clientHeight));
+  await expect.poll(() => page.locator("div").evaluateAll(room)).toBeGreaterThan(distance);
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, distance);
 }
