@@ -57,6 +57,7 @@ async function renameTag(page, from, to) {
   for (const name of ["Settings", "Tags", from]) await button(page, name).click();
   await field(page, "Name").fill(to);
   await button(page, "Save").click();
+  await expect(field(page, "Name")).toBeHidden();
   await expectBackAt(page, "/tags");
   for (const path of ["/settings", "/"]) await goBack(page, path);
 }
