@@ -20,7 +20,6 @@ export function ReminderCard({ row }: { row: ReminderRowData }): ReactNode {
       icon="notifications-outline"
       iconColor={source?.color}
       detail={words.join(" · ")}
-      detailTone={overdue ? "alert" : undefined}
       state={done ? "done" : overdue ? "overdue" : undefined}
       leading={<Checkbox label={title} checked={done} onToggle={() => toggleReminder(item)} />}
       onPress={() => openItem(item)}

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Glyph, type GlyphName } from "@/components/controls/Glyph";
-import { Label, type Tone } from "@/components/controls/Label";
+import { Label } from "@/components/controls/Label";
 import type { SwipeAction } from "@/components/controls/SwipeActions";
 import { Tap } from "@/components/controls/Tap";
 import { cardSurface, themed } from "@/design/theming";
@@ -18,7 +18,6 @@ interface RowCardProps extends PropsWithChildren {
   iconColor?: string;
   /** The line under the title. Children follow it. */
   detail: string;
-  detailTone?: Tone;
   leading: ReactNode;
   trailing?: ReactNode;
   state?: "done" | "finished" | "running" | "overdue";
@@ -36,7 +35,6 @@ export function RowCard(props: RowCardProps): ReactNode {
     icon,
     iconColor,
     detail,
-    detailTone = "softInk",
     leading,
     trailing,
     state,
@@ -47,6 +45,7 @@ export function RowCard(props: RowCardProps): ReactNode {
   } = props;
   const styles = useStyles();
   const past = state === "done" || state === "finished";
+  const overdue = state === "overdue";
   return (
     <View
       testID="row"
@@ -68,7 +67,7 @@ export function RowCard(props: RowCardProps): ReactNode {
           <Label
             testID="row-title"
             kind="item"
-            tone={past ? "softInk" : state === "overdue" ? "alert" : "ink"}
+            tone={past ? "softInk" : overdue ? "alert" : "ink"}
             style={[styles.title, state === "done" && styles.struck]}
           >
             {title}
@@ -78,8 +77,8 @@ export function RowCard(props: RowCardProps): ReactNode {
               <Glyph name={icon} size={14} color={iconColor} />
               {detail !== "" && (
                 <Label
-                  kind={detailTone === "softInk" ? "small" : "smallStrong"}
-                  tone={detailTone}
+                  kind={overdue ? "smallStrong" : "small"}
+                  tone={overdue ? "alert" : "softInk"}
                   style={styles.detail}
                 >
                   {detail}

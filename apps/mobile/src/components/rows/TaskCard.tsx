@@ -38,7 +38,6 @@ export function TaskCard({ row, actions, onMenu }: TaskCardProps): ReactNode {
       ]}
       icon="create-outline"
       detail={when.join(" · ")}
-      detailTone={overdue ? "alert" : undefined}
       state={done ? "done" : overdue ? "overdue" : undefined}
       leading={
         <Checkbox
