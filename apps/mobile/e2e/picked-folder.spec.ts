@@ -169,4 +169,16 @@ test.describe("the picked folder", () => {
       expect(await folder.list()).toEqual([]);
     });
   }
+
+  test("leaves no file when a failed write's lock outlasts its abort", async ({ page }) => {
+    await page.evaluate(`
+      var stream = FileSystemWritableFileStream.prototype, { abort } = stream;
+      stream.write = failWith("QuotaExceededError");
+      stream.abort = async function () {
+        setTimeout(() => abort.call(this), 50);
+      };
+      null`);
+    await expect(folder.create("a.json", "{}")).rejects.toMatchObject({ problem: "storage-full" });
+    expect(await folder.list()).toEqual([]);
+  });
 });

@@ -1,3 +1,5 @@
+import { backOff } from "exponential-backoff";
+
 import { CloudError, type CloudFile, type CloudFolder, type CloudProblem } from "./cloud-folder";
 
 const PROBLEMS: Record<string, CloudProblem> = {
@@ -53,7 +55,7 @@ export function directoryFolder(directory: FileSystemDirectoryHandle): CloudFold
       } catch (error) {
         // The entry exists before its text does, and every device would keep retrying an empty one.
         await writer?.abort().catch(() => undefined);
-        await directory.removeEntry(name).catch(() => undefined);
+        await removeOnceUnlocked(directory, name).catch(() => undefined);
         throw asCloudError(error);
       }
       return { handle: name, name, bytes: new Blob([text]).size };
@@ -68,6 +70,15 @@ export function directoryFolder(directory: FileSystemDirectoryHandle): CloudFold
       }
     },
   };
+}
+
+/** Chromium can report a writer as aborted a moment before it lets go of the file. */
+function removeOnceUnlocked(directory: FileSystemDirectoryHandle, name: string): Promise<void> {
+  return backOff(() => directory.removeEntry(name), {
+    startingDelay: 20,
+    numOfAttempts: 7,
+    retry: (error: DOMException) => error.name === "NoModificationAllowedError",
+  });
 }
 
 /** One file that can't be opened, which may not even be ours, must not fail the whole list. */
