@@ -97,6 +97,7 @@ for (const { width, height } of [SIZES[2], SIZES[5]]) {
     await page.setViewportSize({ width, height });
     await openPlanner(page);
     async function expectClear(controls) {
+      await expect(controls.nth(2)).toBeVisible();
       for (const control of await controls.all()) {
         const box = await control.boundingBox();
         const margins = {

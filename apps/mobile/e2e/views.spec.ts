@@ -117,7 +117,10 @@ test.describe("by touch", () => {
 
 test("a long press or a right click offers move and delete", async ({ page }) => {
   await openWithTasks(page, [task("A", { date }), task("B", { date })]);
-  await row(page, "A").click({ delay: 700 });
+  await row(page, "A").hover();
+  await page.mouse.down();
+  await expect(button(page, "Move to To-do")).toBeVisible();
+  await page.mouse.up();
   await button(page, "Move to To-do").click();
   await expectOutline(page, "Today", ["Morning", "B"]);
   await row(page, "B").click({ button: "right" });
@@ -201,7 +204,8 @@ test("the week strip jumps to a day, and + takes that day", async ({ page }) => 
 });
 
 test("rows move calmly, and not at all under Reduce Motion", async ({ page }) => {
-  async function motionsOnDeleting(title) {
+  const motions = () => page.evaluate(() => [...window.motions].sort());
+  async function watchDeleting(title) {
     await page.evaluate(() => {
       window.motions = new Set();
       for (const type of ["animationstart", "transitionstart"])
@@ -210,11 +214,12 @@ test("rows move calmly, and not at all under Reduce Motion", async ({ page }) =>
     await row(page, title).click({ button: "right" });
     await button(page, "Delete").click();
     await expect.poll(() => outline(page, "Today")).not.toContain(title);
-    return page.evaluate(() => [...window.motions].sort());
   }
   await openWithTasks(page, numberedTasks(4));
-  expect(await motionsOnDeleting("Row 001")).toEqual(["animationstart", "transitionstart"]);
+  await watchDeleting("Row 001");
+  await expect.poll(motions).toEqual(["animationstart", "transitionstart"]);
   await page.emulateMedia({ reducedMotion: "reduce" });
   await page.reload();
-  expect(await motionsOnDeleting("Row 002")).toEqual([]);
+  await watchDeleting("Row 002");
+  expect(await motions()).toEqual([]);
 });

@@ -8,15 +8,19 @@ export function answerFolderDialog(page, name = "Planner") {
   }, name);
 }
 
-/** The folder's files, as [name, text]. */
-export function readFolder(page) {
-  return page.evaluate(async () => {
-    const files = [];
-    for await (const [name, entry] of await showDirectoryPicker()) {
-      if (name.endsWith(".json")) files.push([name, await (await entry.getFile()).text()]);
-    }
-    return files;
-  });
+/** The folder's files, as [name, text]. One that the app is writing can't be read for a moment. */
+export async function readFolder(page) {
+  let found;
+  await expect(async () => {
+    found = await page.evaluate(async () => {
+      const files = [];
+      for await (const [name, entry] of await showDirectoryPicker()) {
+        if (name.endsWith(".json")) files.push([name, await (await entry.getFile()).text()]);
+      }
+      return files;
+    });
+  }).toPass({ timeout: 10_000 });
+  return found;
 }
 
 export function writeFolder(page, files) {

@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useEffectEvent, useLayoutEffect } from "react";
 
 import type * as Native from "./useShortcut";
 
@@ -19,7 +19,7 @@ export const useShortcut: typeof Native.useShortcut = (key, action) => {
 
   // Dialogs close when Escape comes up, so one that opened on its way down would close at once.
   // Text fields stop keys from bubbling, hence the capture phase.
-  useEffect(() => {
+  useLayoutEffect(() => {
     const type = key === "Escape" ? "keyup" : "keydown";
     const listener = (event: KeyboardEvent): void => onKey(event);
     document.addEventListener(type, listener, true);
