@@ -33,6 +33,13 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-explicit-any": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Identifier[name=/^(useDeferredValue|useTransition|startTransition)$/]",
+          message: "FlashList breaks when React abandons a render. Use useFrameBehind.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         { property: "toSorted", message: "Hermes has no toSorted." },

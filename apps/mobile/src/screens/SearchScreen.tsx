@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { UndoBar } from "@/components/agenda/UndoBar";
@@ -11,7 +11,6 @@ import { goBack } from "@/lib/navigation/go-back";
 
 export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState("");
-  const settledQuery = useDeferredValue(query);
   return (
     <Sheet tall scrolls={false} title="Search" onClose={goBack}>
       <View style={styles.field}>
@@ -28,7 +27,7 @@ export function SearchScreen(): ReactNode {
           />
         </Card>
       </View>
-      <SearchResults query={settledQuery} />
+      <SearchResults query={query} />
       <UndoBar />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -17,6 +17,7 @@ import { useClockPart, useToday } from "@/lib/clock/useClock";
 import { useShortcut } from "@/lib/input/useShortcut";
 import { openNewTask } from "@/lib/navigation/sheet-routes";
 import { usePreference } from "@/lib/preferences/usePreference";
+import { useFrameBehind } from "@/lib/state/useFrameBehind";
 
 import { AddButton } from "./AddButton";
 import { AgendaList, type AgendaListHandle } from "./AgendaList";
@@ -48,8 +49,8 @@ interface ViewPaneProps {
 
 /** To-do, Today or Later: a whole screen on a phone, a column on a tablet. */
 export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): ReactNode {
-  // Deferred, so that a sheet closes first and what it changed is drawn in the frame after.
-  const inFront = useDeferredValue(useIsFocused());
+  // A sheet closes first, and what it changed is drawn in the frame after.
+  const inFront = useFrameBehind(useIsFocused());
   const watched = inSight && inFront;
   const { rows, entries, groupBy, loading, notice } = useAgenda(view, watched);
   const today = useToday();

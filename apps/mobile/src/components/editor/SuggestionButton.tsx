@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/controls/Button";
@@ -7,6 +7,7 @@ import { dateInWords } from "@/lib/agenda/row-words";
 import { suggestFromTitle, type CaptureSuggestion } from "@/lib/capture/suggest";
 import { useClock } from "@/lib/clock/useClock";
 import { DAY_PART_NAMES } from "@/lib/preferences/day-parts";
+import { useFrameBehind } from "@/lib/state/useFrameBehind";
 import { tagsAmong } from "@/lib/tags/tag-model";
 import { useTags } from "@/lib/tags/useTags";
 import { dateSchema } from "@/lib/tasks/task-model";
@@ -29,7 +30,7 @@ export function SuggestionButton({ title, planned, onUse }: SuggestionButtonProp
     tags,
   };
   // Reading the title waits until the keystroke has been drawn.
-  const suggestion = suggestFromTitle(useDeferredValue(title), context);
+  const suggestion = suggestFromTitle(useFrameBehind(title), context);
   if (!suggestion) return null;
 
   const { date, time, dayPart, tagIds } = suggestion;

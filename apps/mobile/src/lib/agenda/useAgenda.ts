@@ -1,7 +1,8 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
 import { useCalendarWeek } from "@/lib/calendar/useCalendarWeek";
 import { usePreference } from "@/lib/preferences/usePreference";
+import { useFrameBehind } from "@/lib/state/useFrameBehind";
 import { useTags } from "@/lib/tags/useTags";
 import { useLiveTasks } from "@/lib/tasks/useLiveTasks";
 
@@ -36,8 +37,8 @@ export function useAgenda(view: ViewName, inSight: boolean): LiveAgenda {
   const [groupBy] = usePreference("groupBy");
 
   const latest = { ...day, tasks, tags, groupBy, items: calendar.items, sources: calendar.sources };
-  const deferred = useDeferredValue(inSight ? undefined : latest);
-  const input = inSight ? latest : (deferred ?? latest);
+  const behind = useFrameBehind(inSight ? undefined : latest);
+  const input = inSight ? latest : (behind ?? latest);
 
   const dated = view !== "todo";
   return {
