@@ -2,14 +2,15 @@ import { act, renderHook } from "@testing-library/react-native";
 
 import { useFrameBehind } from "./useFrameBehind";
 
-const nextFrame = () => act(() => jest.advanceTimersByTime(17));
+const nextFrame = () => act(() => jest.runOnlyPendingTimers());
 
 beforeEach(() => jest.useFakeTimers());
 
-test("the newest value arrives with the next frame, and then nothing is left waiting", () => {
+test("the newest value arrives after the next frame, and then nothing is left waiting", () => {
   const { result, rerender } = renderHook(useFrameBehind, { initialProps: "first" });
   rerender("second");
   rerender("third");
+  nextFrame();
   expect(result.current).toBe("first");
   nextFrame();
   expect(result.current).toBe("third");
@@ -19,6 +20,7 @@ test("the newest value arrives with the next frame, and then nothing is left wai
 test("a change that is taken back within the frame never arrives", () => {
   const { result, rerender } = renderHook(useFrameBehind, { initialProps: "first" });
   rerender("second");
+  nextFrame();
   rerender("first");
   nextFrame();
   expect(result.current).toBe("first");

@@ -9,7 +9,10 @@ export function useFrameBehind<Value>(value: Value): Value {
 
   useEffect(() => {
     if (value === behind) return;
-    const frame = requestAnimationFrame(() => setBehind(value));
+    // The first callback runs before the awaited frame is drawn, and the second one after it.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setBehind(value));
+    });
     return () => cancelAnimationFrame(frame);
   }, [value, behind]);
 
