@@ -74,10 +74,11 @@ export function ViewPane({ view, inSight, takesKeys, toolbar }: ViewPaneProps): 
   useShortcut("n", takesKeys ? add : undefined);
 
   function scrollTo(wanted: (entry: ListEntry) => boolean): void {
-    const data = list?.props.data ?? [];
-    const index = data.findIndex(wanted);
-    if (index === -1) void list?.scrollToEnd({ animated: !still });
-    else void list?.scrollToIndex({ index, animated: !still });
+    // Not `list`, which arrives after the rows are drawn, so that a quick tap would be lost.
+    const { current } = listRef;
+    const index = current?.props.data?.findIndex(wanted) ?? -1;
+    if (index === -1) void current?.scrollToEnd({ animated: !still });
+    else void current?.scrollToIndex({ index, animated: !still });
   }
 
   function pickDate(date: PlainDate): void {
