@@ -41,6 +41,7 @@ test("a reload keeps the trial and the screen, and never draws the Paywall", asy
   });
   await page.goto("/settings");
   await expect(heading(page, "Settings")).toBeVisible();
+  await expect(view(page, "Today")).toBeAttached();
   expect(await page.evaluate(() => globalThis.sawPaywall)).toBe(false);
 
   // By now the stored answer is too old to count, and the store hasn't been asked yet.
